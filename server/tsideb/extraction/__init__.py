@@ -1,0 +1,1 @@
+"""Reads the fields of a payment screen or paper bill from an image."""
