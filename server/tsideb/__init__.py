@@ -1,0 +1,1 @@
+"""Tsideb API server."""
