@@ -1,0 +1,1 @@
+"""Renders the sample receipts that the preview's photo library offers."""
