@@ -12,7 +12,7 @@ import type {
 import { addToDate, toLocalDate } from '@/domain/dates';
 import { computeLineAmount, QUANTITY_SCALE } from '@/domain/line-items';
 
-/** A real server rejects these two ids; spread `shop.author` into the overrides of a record for it. */
+/** No real shop has these ids; spread `shop.author` into the overrides of a record that is pushed to one. */
 const DEFAULT_MEMBER_ID = '00000000-0000-4000-8000-000000000001';
 const DEFAULT_DEVICE_ID = '00000000-0000-4000-8000-000000000002';
 
