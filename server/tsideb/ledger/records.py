@@ -88,6 +88,10 @@ class TransactionRecord(VoidableRecord):
     limit_approved_by: UUID | None = Field(description="The owner who overrode the credit limit")
     till_sale_id: Reference | None
 
+    @property
+    def is_expense_on_credit(self) -> bool:
+        return self.kind == "expense" and self.method == "credit"
+
     @model_validator(mode="after")
     def validate_kind(self) -> Self:
         requires_credit = self.kind in ("credit_sale", "write_off")

@@ -143,11 +143,18 @@ class InvalidEnvelope(ApiModel):
     data: Any = None
 
 
-BatchItem = Annotated[PushedRecord | SkipJsonSchema[InvalidEnvelope], Field(union_mode="left_to_right")]
+PushItem = PushEnvelope | InvalidEnvelope
+ParsedItem = Annotated[PushedRecord | SkipJsonSchema[InvalidEnvelope], Field(union_mode="left_to_right")]
 
 
 class PushRequest(ApiModel):
-    records: list[BatchItem] = Field(max_length=MAX_PUSH_RECORD_COUNT)
+    records: list[ParsedItem] = Field(max_length=MAX_PUSH_RECORD_COUNT)
+
+    @model_validator(mode="after")
+    def validate_sequences(self) -> Self:
+        if len({item.sequence for item in self.records}) < len(self.records):
+            raise ValueError("each record must have its own sequence")
+        return self
 
 
 class PushResult(ApiModel):

@@ -4,7 +4,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import AwareDatetime, Field, PlainSerializer, model_validator
 
 from tsideb.ledger.records import MAX_LINE_ITEM_COUNT, PaymentMethod
 from tsideb.schemas import MAX_AMOUNT, Amount, ApiModel, Instant, Name, PositiveAmount, Reference, Unit
@@ -36,7 +36,7 @@ class TillPairing(ApiModel):
 
 class TillItem(ApiModel):
     name: Name
-    quantity: Decimal = Field(gt=0, le=1_000_000, decimal_places=3)
+    quantity: Annotated[Decimal, PlainSerializer(float)] = Field(gt=0, le=1_000_000, decimal_places=3)
     unit: Unit | None = None
     unit_price: Amount
 

@@ -1,0 +1,44 @@
+"""The SQLAlchemy base class, session and encrypted column type."""
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import BigInteger, Dialect, LargeBinary, MetaData, Text, TypeDecorator
+from sqlalchemy.orm import DeclarativeBase, registry
+
+from tsideb.encryption import get_key_ring
+
+NAMING_CONVENTION = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "pk": "pk_%(table_name)s",
+}
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={int: BigInteger, str: Text},
+    )
+
+    def update_digests(self) -> None:
+        """Recompute the row's keyed digests, if it has any, under the current key."""
+
+
+class EncryptedText(TypeDecorator[str]):
+    impl = LargeBinary
+    cache_ok = True
+
+    def process_bind_param(self, value: str | None, dialect: Dialect) -> bytes | None:
+        return None if value is None else get_key_ring().encrypt_bytes(value.encode())
+
+    def process_result_value(self, value: bytes | None, dialect: Dialect) -> str | None:
+        return None if value is None else get_key_ring().decrypt_bytes(value).decode()
+
+
+# Without autoflush, a push reaches the database as one batch however many queries it runs.
+db = SQLAlchemy(metadata=Base.metadata, session_options={"autoflush": False, "expire_on_commit": False})
+
+
+def release_connection() -> None:
+    """Return the connection to the pool before slow work. Loaded rows stay usable."""
+    db.session.commit()

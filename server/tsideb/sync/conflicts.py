@@ -1,0 +1,22 @@
+"""Decides between the stored and the pushed version of a record."""
+
+from tsideb.ledger.records import VoidableRecord
+from tsideb.schemas import Record
+
+
+def resolve_conflict(stored: Record | None, pushed: Record, server_time: int) -> Record | None:
+    """Return the version to store, or None if the stored one stays.
+
+    A void wins over any edit and is final. Otherwise the later updatedAt wins. A future updatedAt is
+    clamped, so that a fast clock does not also win against the edits that follow.
+    """
+    updated_at = min(pushed.updated_at, server_time)
+    if stored is not None:
+        if _is_voided(stored) or (pushed.updated_at <= stored.updated_at and not _is_voided(pushed)):
+            return None
+        updated_at = max(updated_at, stored.updated_at + 1)
+    return pushed if updated_at == pushed.updated_at else pushed.model_copy(update={"updated_at": updated_at})
+
+
+def _is_voided(record: Record) -> bool:
+    return isinstance(record, VoidableRecord) and record.voided
