@@ -7,3 +7,5 @@ worker_connections = 4000
 keepalive = 130
 # Sockets never end by themselves, so a restart always waits this long.
 graceful_timeout = 5
+# Its default path is the same for every instance on a host.
+control_socket_disable = True

@@ -5,7 +5,7 @@ from typing import Any
 from dateutil.relativedelta import relativedelta
 
 from tsideb.clock import DAY_MS, convert_to_local_time, convert_to_ms
-from tsideb.ledger.models import AuditEntryRow, CashMovementRow, ReviewItemRow, TransactionRow
+from tsideb.ledger.models import AuditEntryRow, CashMovementRow, PayableRow, ReviewItemRow, TransactionRow
 from tsideb.receipts.models import ReceiptRow
 from tsideb.sync.models import ExpiringRow
 
