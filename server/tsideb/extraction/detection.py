@@ -1,0 +1,99 @@
+"""Finds the lines of text and their reading direction, at the lowest resolution that separates them."""
+
+import cmath
+import math
+from statistics import fmean, median
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+from numpy.typing import NDArray
+
+from tsideb.extraction.ocr_engine import Corners, detect_lines, is_upside_down, recognize_line
+from tsideb.extraction.preprocessing import CropStyle, crop_line, measure_line
+
+FIRST_PASS_PIXEL_COUNT = 260_000
+MAX_SECOND_PASS_PIXEL_COUNT = 560_000
+MAX_SCALE = 2
+MAX_SINGLE_PASS_ANGLE = math.radians(3)
+MAX_SIDE_LENGTH = 2400
+MODEL_STRIDE = 32
+# Line heights in pixels of the detection model's input.
+MIN_LINE_HEIGHT = 14
+TARGET_LINE_HEIGHT = 22
+ZOOM_MARGIN_LINE_COUNT = 3
+ORIENTATION_SAMPLE_COUNT = 7
+MIN_DIRECTIONAL_ASPECT_RATIO = 2
+
+
+def detect_text(pixels: MatLike) -> list[Corners]:
+    """Return each line's corners, clockwise from the top left corner of the text as it is read."""
+    scale = min(math.sqrt(FIRST_PASS_PIXEL_COUNT / pixels.size), MAX_SCALE)
+    lines = _detect_at_scale(pixels, scale)
+    if not lines:
+        return []
+    angle = _estimate_angle(lines)
+    if _is_page_upside_down(pixels, [_order_corners(line, angle) for line in lines]):
+        angle += math.pi
+    line_height = median(min(measure_line(line)) for line in lines)
+    if line_height * scale < MIN_LINE_HEIGHT or abs(angle) > MAX_SINGLE_PASS_ANGLE:
+        lines = _detect_zoomed(pixels, lines, angle, line_height) or lines
+    return [_order_corners(line, angle) for line in lines]
+
+
+def _detect_at_scale(pixels: MatLike, scale: float) -> list[Corners]:
+    size = np.array(pixels.shape[::-1])
+    scaled_size = np.clip(np.round(size * scale / MODEL_STRIDE) * MODEL_STRIDE, MODEL_STRIDE, MAX_SIDE_LENGTH)
+    scaled = cv2.resize(pixels, scaled_size.astype(int).tolist(), interpolation=cv2.INTER_AREA)
+    scaled = cv2.normalize(scaled, scaled, 0, 255, cv2.NORM_MINMAX)
+    return [(line + 0.5) * size / scaled_size for line in detect_lines(scaled)]
+
+
+def _detect_zoomed(pixels: MatLike, lines: list[Corners], angle: float, line_height: float) -> list[Corners]:
+    """Detect again on an upright crop of the area that `lines` cover."""
+    rotation = build_rotation(angle)
+    points = np.concatenate(lines) @ rotation
+    margin = ZOOM_MARGIN_LINE_COUNT * line_height
+    origin = points.min(axis=0) - margin
+    size = (points.max(axis=0) + margin - origin).astype(int).tolist()
+    transform = np.column_stack([rotation.T, -origin])
+    text_area = cv2.warpAffine(pixels, transform, size, borderMode=cv2.BORDER_REPLICATE)
+    scale = min(TARGET_LINE_HEIGHT / line_height, math.sqrt(MAX_SECOND_PASS_PIXEL_COUNT / text_area.size))
+    return [(line + origin) @ rotation.T for line in _detect_at_scale(text_area, scale)]
+
+
+def _estimate_angle(lines: list[Corners]) -> float:
+    """Return the direction of the long edges in radians, modulo pi."""
+    edges = [max(complex(*line[1] - line[0]), complex(*line[3] - line[0]), key=abs) for line in lines]
+    # Squaring doubles each angle, so that opposite directions add up instead of cancelling.
+    return cmath.phase(sum(edge**2 for edge in edges)) / 2
+
+
+def build_rotation(angle: float) -> NDArray[np.float64]:
+    """Return the matrix for which `points @ matrix` makes text at `angle` horizontal."""
+    return np.array([[math.cos(angle), -math.sin(angle)], [math.sin(angle), math.cos(angle)]])
+
+
+def _order_corners(line: Corners, angle: float) -> Corners:
+    rotation = build_rotation(angle)
+    upright = line @ rotation
+    ordered = np.roll(line, -int(upright.sum(axis=1).argmin()), axis=0)
+    width, height = measure_line(ordered)
+    if width >= MIN_DIRECTIONAL_ASPECT_RATIO * height:
+        return ordered
+    (left, top), (right, bottom) = upright.min(axis=0), upright.max(axis=0)
+    return np.array([(left, top), (right, top), (right, bottom), (left, bottom)], np.float64) @ rotation.T
+
+
+def _is_page_upside_down(pixels: MatLike, lines: list[Corners]) -> bool:
+    """Let the longest lines vote; where they disagree, compare recognition scores both ways up."""
+    longest_lines = sorted(lines, key=measure_line, reverse=True)[:ORIENTATION_SAMPLE_COUNT]
+    crops = [crop_line(pixels, line, CropStyle())[:, :192] for line in longest_lines]
+    vote_share = fmean(is_upside_down(crop) for crop in crops)
+    if len(crops) == ORIENTATION_SAMPLE_COUNT and not 0.2 < vote_share < 0.8:
+        return vote_share > 0.5
+    return _sum_scores([cv2.rotate(crop, cv2.ROTATE_180) for crop in crops[:3]]) > _sum_scores(crops[:3])
+
+
+def _sum_scores(crops: list[MatLike]) -> float:
+    return sum(score**4 for crop in crops for score in recognize_line(crop).scores)

@@ -1,0 +1,102 @@
+"""Pairs each label with the text beside or beneath it."""
+
+from dataclasses import dataclass, field
+
+from tsideb.extraction.labels import Segment, split_labels
+from tsideb.extraction.layout import Page
+from tsideb.extraction.text_boxes import TextBox
+from tsideb.extraction.vocabulary import Role
+
+# Distances are in line heights.
+BESIDE_TOLERANCE = 0.3
+MAX_FIRST_VALUE_GAP = 2.2
+MAX_NEXT_VALUE_GAP = 1.2
+MAX_INDENT = 2.5
+
+
+@dataclass(eq=False)
+class Entry:
+    """A label with its values in reading order, or a single text that has no label."""
+
+    role: Role | None
+    label: TextBox | None
+    values: list[TextBox] = field(default_factory=list)
+    is_mid_line: bool = False
+
+
+def find_entries(page: Page) -> list[Entry]:
+    """Assign every text of `page` to exactly one entry."""
+    segments = split_labels(page.boxes)
+    labels = {
+        segment.box: Entry(segment.role, segment.box, is_mid_line=segment.is_mid_line)
+        for segment in segments
+        if segment.role
+    }
+    entry_by_box: dict[TextBox, Entry] = {}
+    for segment in segments:
+        box = segment.box
+        entry = _find_enclosing_note(segment, entry_by_box) or labels.get(box)
+        entry = entry or _find_entry_beside(box, labels) or _find_entry_above(box, entry_by_box)
+        entry_by_box[box] = entry = entry or Entry(None, None)
+        if entry.label != box:
+            entry.values.append(box)
+            labels.pop(box, None)
+    entries = list(dict.fromkeys(entry_by_box.values()))
+    _resolve_party_details(entries)
+    return entries
+
+
+def _find_enclosing_note(segment: Segment, entry_by_box: dict[TextBox, Entry]) -> Entry | None:
+    """Return the note to which a label with a number belongs, as in "Remarks | Amount 5000"."""
+    if segment.role is None or not any(map(str.isdigit, segment.box.region.reading.text)):
+        return None
+    notes = {box: entry for box, entry in entry_by_box.items() if entry.role == "note" and not entry.values}
+    return _find_entry_beside(segment.box, notes)
+
+
+def _find_entry_beside(box: TextBox, labels: dict[TextBox, Entry]) -> Entry | None:
+    def measure_distance(label: TextBox) -> tuple[bool, float]:
+        # A label in the same row wins over one that is nearer but in another row.
+        return label.region is not box.region, abs(label.center_y - box.center_y) + (
+            box.left - label.left
+        ) / 10
+
+    labels_at_left = [
+        label
+        for label in labels
+        if label.center_x < box.left
+        and label.right < box.left + box.height
+        and abs(label.center_y - box.center_y) < label.height / 2 + BESIDE_TOLERANCE * box.height
+    ]
+    return labels[min(labels_at_left, key=measure_distance)] if labels_at_left else None
+
+
+def _find_entry_above(box: TextBox, entry_by_box: dict[TextBox, Entry]) -> Entry | None:
+    def measure_indent(other: TextBox) -> float:
+        return max(box.left - other.right, other.left - box.right, 0)
+
+    def measure_gap(other: TextBox) -> float:
+        return box.center_y - other.center_y - (box.height + other.height) / 2
+
+    boxes_above = [
+        other
+        for other in reversed(entry_by_box)
+        if box.center_y - other.center_y > box.height / 2 and measure_indent(other) < MAX_INDENT * box.height
+    ]
+    if not boxes_above:
+        return None
+    nearest = min(boxes_above, key=lambda other: measure_gap(other) + 2 * measure_indent(other))
+    entry = entry_by_box[nearest]
+    max_gap = MAX_FIRST_VALUE_GAP if nearest == entry.label else MAX_NEXT_VALUE_GAP
+    return entry if entry.label and measure_gap(nearest) < max_gap * max(box.height, nearest.height) else None
+
+
+def _resolve_party_details(entries: list[Entry]) -> None:
+    party_role: Role | None = None
+    for entry in entries:
+        if entry.role in ("payer", "payee"):
+            party_role = entry.role
+        elif entry.role == "party_detail" and party_role and not entry.is_mid_line:
+            entry.role = party_role
+        elif entry.role not in (None, "other"):
+            party_role = None

@@ -1,0 +1,1 @@
+"""Finds the candidates for each field in the laid-out text."""

@@ -1,0 +1,81 @@
+"""Finds the names of payer and payee, and the payee's account ending."""
+
+import re
+
+from tsideb.extraction.confidence import Candidate, rank_candidates
+from tsideb.extraction.entries import Entry
+from tsideb.extraction.fields.digits import LOOK_ALIKE_DIGITS
+from tsideb.extraction.text_boxes import TextBox
+from tsideb.extraction.vocabulary import KEYWORDS, VOCABULARY, Role, has_keyword
+
+# Digits before an @ belong to a UPI address, and 8 or 10 bare digits are a phone number.
+ACCOUNT_PATTERN = re.compile(
+    r"""
+    (?: (?:[Xx]{2}|\dX|\*|\.{3}) [\s-]* | (?i:ending(?:\sin|\swith)?|bank|ltd\.?) [\s(-]+
+        | (?<![\w+]) (?=\d{9}\b|\d{11,18}\b) )
+    (?P<digits> [\dOIl]*\d[\dOIl]* ) (?! [\w*] | [\s-]+[X*\d]{2} | \S*\s?@ )
+    """,
+    re.VERBOSE,
+)
+LABELLED_ACCOUNT_PATTERN = re.compile(r"(?P<digits>\d{2,})(?![\w*]|[\s-]+[X*\d]{2}|\S*\s?@)")
+NAME_PATTERN = re.compile(
+    r"(?:^|(?<=[,-] )|(?<=,)|(?<=\d ))(?:M/[sS]\.? ?)?+(?P<name>(?:\d{1,2} )?[A-Za-z][A-Za-z.&' ]+)(?![\w@/])"
+)
+NAME_END_PATTERN = re.compile(r" (?:with|on|via|at|is|was|has|for)\b.*|[. ]+$")
+ADDRESS_PATTERN = re.compile(r"\S*\s?@.*|\S*[X*x]{3}\S*")
+NON_NAME_KEYWORDS = (
+    tuple(
+        keyword for group in ("bank", "action", "failed", "pending", "success") for keyword in KEYWORDS[group]
+    )
+    + VOCABULARY.suffixes["account"]
+)
+LABEL_EVIDENCE = 0.9
+MID_LINE_LABEL_EVIDENCE = 0.55
+MIN_NAME_LENGTH = 3
+MIN_ENDING_LENGTH = 2
+MAX_ENDING_LENGTH = 4
+MAX_PARTY_LINE_COUNT = 4
+
+
+def find_party_name(entries: list[Entry], role: Role) -> list[Candidate[str]]:
+    """Return at most one name, because a screen may show both a nickname and the account holder's name."""
+    candidates = [
+        Candidate(" ".join(name.text.split()), name, _get_evidence(entry))
+        for entry in entries
+        if entry.role == role
+        for box in entry.values[:MAX_PARTY_LINE_COUNT]
+        if (name := _find_name(box))
+    ]
+    return rank_candidates(candidates)[:1]
+
+
+def find_payee_account_ending(entries: list[Entry]) -> list[Candidate[str]]:
+    candidates = []
+    for entry in entries:
+        if entry.role == "payee" and (box := _find_account_ending(entry)):
+            candidates.append(Candidate(box.text.translate(LOOK_ALIKE_DIGITS), box, _get_evidence(entry)))
+    return rank_candidates(candidates)
+
+
+def _get_evidence(entry: Entry) -> float:
+    return MID_LINE_LABEL_EVIDENCE if entry.is_mid_line else LABEL_EVIDENCE
+
+
+def _find_name(box: TextBox) -> TextBox | None:
+    match = NAME_PATTERN.search(ADDRESS_PATTERN.sub(lambda address: "0" * len(address[0]), box.text))
+    name = NAME_END_PATTERN.sub("", match["name"]) if match else ""
+    if match is None or len(name) < MIN_NAME_LENGTH or has_keyword(name, NON_NAME_KEYWORDS):
+        return None
+    return box.slice_text(match.start("name"), match.start("name") + len(name))
+
+
+def _find_account_ending(entry: Entry) -> TextBox | None:
+    is_account_label = entry.label and has_keyword(entry.label.text, VOCABULARY.suffixes["account"])
+    for index, box in enumerate(entry.values[:MAX_PARTY_LINE_COUNT]):
+        match = ACCOUNT_PATTERN.search(box.text)
+        if match is None and is_account_label and index == 0:
+            match = LABELLED_ACCOUNT_PATTERN.search(box.text)
+        if match and len(match["digits"]) >= MIN_ENDING_LENGTH:
+            start, end = match.span("digits")
+            return box.slice_text(max(start, end - MAX_ENDING_LENGTH), end)
+    return None

@@ -1,0 +1,84 @@
+"""Straightens recognised regions into rows of text boxes."""
+
+import cmath
+from dataclasses import dataclass
+from statistics import median
+
+import numpy as np
+
+from tsideb.extraction.text_boxes import TextBox, TextRegion
+
+Row = list[TextBox]
+
+ROW_TOLERANCE = 0.55
+"""The vertical offset within a row, in line heights."""
+MAX_ICON_LENGTH = 2
+MIN_SHORT_TEXT_SCORE = 0.8
+MIN_SLOPE_SAMPLE_COUNT = 5
+
+
+@dataclass(frozen=True)
+class Page:
+    rows: list[Row]
+    """Top to bottom, each from left to right."""
+
+    @property
+    def boxes(self) -> list[TextBox]:
+        return [box for row in self.rows for box in row]
+
+    @property
+    def line_height(self) -> float:
+        return median([box.height for box in self.boxes] or [1])
+
+
+def analyze_layout(regions: list[TextRegion]) -> Page:
+    """Remove icons, undo rotation and perspective tilt, and group the text into rows."""
+    text_regions = [region for region in regions if not _is_icon(region)]
+    return Page(_group_rows(_straighten_regions(text_regions)) if text_regions else [])
+
+
+def join_text(boxes: list[TextBox]) -> str:
+    return " ".join(box.text for box in boxes)
+
+
+def _is_icon(region: TextRegion) -> bool:
+    pairs = zip(region.reading.text, region.reading.scores, strict=True)
+    scores = [score for character, score in pairs if character.isalnum()]
+    return len(scores) <= MAX_ICON_LENGTH and max(scores, default=0) < MIN_SHORT_TEXT_SCORE
+
+
+def _straighten_regions(regions: list[TextRegion]) -> list[TextBox]:
+    # Points are complex numbers, so that a rotation is a multiplication.
+    corners = np.array([[complex(*corner) for corner in region.corners] for region in regions])
+    top_edges = corners[:, 1] - corners[:, 0]
+    corners = (corners - corners.mean()) * cmath.rect(1, -cmath.phase((top_edges * abs(top_edges)).sum()))
+    top_edges, centers = corners[:, 1] - corners[:, 0], corners.mean(axis=1)
+    widths, heights = abs(top_edges), abs(corners[:, 3] - corners[:, 0])
+    center_ys = centers.imag
+    if len(regions) >= MIN_SLOPE_SAMPLE_COUNT:
+        # Under perspective the slope of a line changes linearly from the top of the page to the bottom.
+        weights = widths**1.5
+        terms = np.column_stack([np.ones(len(regions)), center_ys])
+        coefficients = np.linalg.lstsq(terms * weights[:, None], np.angle(top_edges) * weights)[0]
+        center_ys = center_ys - centers.real * (terms @ coefficients)
+    return [
+        TextBox(region.reading.text, region.reading.scores, x - width / 2, x + width / 2, y, height, region)
+        for region, x, y, width, height in zip(regions, centers.real, center_ys, widths, heights, strict=True)
+    ]
+
+
+def _group_rows(boxes: list[TextBox]) -> list[Row]:
+    rows: list[Row] = []
+    for box in sorted(boxes, key=lambda box: box.center_y):
+        if rows and _fits_row(box, rows[-1]):
+            rows[-1].append(box)
+        else:
+            rows.append([box])
+    return [sorted(row, key=lambda box: box.left) for row in rows]
+
+
+def _fits_row(box: TextBox, row: Row) -> bool:
+    if any(other.left < box.center_x < other.right for other in row):
+        return False
+    height = (box.height + median(other.height for other in row)) / 2
+    return box.center_y - median(other.center_y for other in row) < ROW_TOLERANCE * height

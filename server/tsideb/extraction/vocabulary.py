@@ -1,0 +1,103 @@
+"""Loads vocabulary.toml and matches text against it, allowing for recognition errors."""
+
+import re
+import tomllib
+from functools import lru_cache
+from importlib.resources import files
+from typing import Literal
+
+from pydantic import BaseModel
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+
+Role = Literal[
+    "amount",
+    "total",
+    "other_amount",
+    "rrn",
+    "reference",
+    "bill_number",
+    "payer",
+    "payee",
+    "party_detail",
+    "date",
+    "other_date",
+    "note",
+    "other",
+]
+
+LOOK_ALIKE_LETTERS = str.maketrans("01l", "oii")
+MAX_KEYWORD_WORD_COUNT = 3
+# One wrong character is tolerated in each run of this many.
+LABEL_CHARACTERS_PER_ERROR = 6
+KEYWORD_CHARACTERS_PER_ERROR = 8
+
+
+class LabelGroup(BaseModel):
+    role: Role
+    stems: list[str]
+    suffixes: list[str]
+
+
+class Vocabulary(BaseModel):
+    suffixes: dict[str, tuple[str, ...]]
+    labels: list[LabelGroup]
+    keywords: dict[str, tuple[str, ...]]
+    bill_rows: dict[str, tuple[str, ...]]
+
+
+def normalize_phrase(text: str) -> str:
+    return re.sub(r"[^a-z0-9#]", "", text.lower()).translate(LOOK_ALIKE_LETTERS)
+
+
+VOCABULARY = Vocabulary.model_validate(
+    tomllib.loads(files("tsideb.extraction").joinpath("vocabulary.toml").read_text(encoding="utf-8"))
+)
+KEYWORDS = VOCABULARY.keywords
+ROLE_BY_LABEL = {
+    normalize_phrase(stem + suffix): group.role
+    for group in VOCABULARY.labels
+    for stem in group.stems
+    for suffix_group in group.suffixes
+    for suffix in VOCABULARY.suffixes[suffix_group]
+}
+
+
+def match_label(text: str) -> tuple[Role, int] | None:
+    """Return the role of the label nearest to `text`, and the edit distance."""
+    phrase = normalize_phrase(text)
+    max_distance = (len(phrase) + 1) // LABEL_CHARACTERS_PER_ERROR
+    match = process.extractOne(
+        phrase, ROLE_BY_LABEL.keys(), scorer=Levenshtein.distance, score_cutoff=max_distance
+    )
+    return (ROLE_BY_LABEL[match[0]], int(match[1])) if match else None
+
+
+def count_keywords(text: str, keywords: tuple[str, ...]) -> int:
+    """Return how many of `keywords` occur in `text` as whole words."""
+    phrases = _list_phrases(text)
+    return sum(_is_among(normalize_phrase(keyword), phrases) for keyword in keywords)
+
+
+def has_keyword(text: str, keywords: tuple[str, ...]) -> bool:
+    return count_keywords(text, keywords) > 0
+
+
+def _is_among(keyword: str, phrases: tuple[str, ...]) -> bool:
+    max_distance = min(len(keyword) // KEYWORD_CHARACTERS_PER_ERROR, 1)
+    return (
+        process.extractOne(keyword, phrases, scorer=Levenshtein.distance, score_cutoff=max_distance)
+        is not None
+    )
+
+
+@lru_cache(maxsize=1)
+def _list_phrases(text: str) -> tuple[str, ...]:
+    words = [
+        normalize_phrase(word) for word in re.findall(r"[A-Za-z]+(?:[01][A-Za-z]+|[01](?![\d.,]))*", text)
+    ]
+    return tuple(
+        "".join(words[start : start + word_count])
+        for word_count in range(1, MAX_KEYWORD_WORD_COUNT + 1)
+        for start in range(len(words) - word_count + 1)
+    )
