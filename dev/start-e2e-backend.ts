@@ -18,7 +18,6 @@ const TEST_ENVIRONMENT = {
   RATE_LIMIT_PER_IP: '100000/minute',
   RATE_LIMIT_LOGIN_PER_EMAIL: '100000/minute',
   RATE_LIMIT_CODE_PER_EMAIL: '100000/minute',
-  BCRYPT_ROUNDS: '4',
 };
 
 /** The worker sends the e-mail, so a delivered code shows that Redis, the worker and the SMTP sink are up. */

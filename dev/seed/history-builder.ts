@@ -55,7 +55,7 @@ export class HistoryBuilder {
     return addToDate(this.options.setupDate, dayOffset);
   }
 
-  /** Maps `dayFraction` (0 to 1) to trading hours. Today's end at `now`, so today has entries at any hour. */
+  /** Maps `dayFraction` (0 to 1) to the trading hours, which end at `now` at the latest. */
   getTimestamp(dayOffset: number, dayFraction = this.random.number.float()): number {
     const date = this.getDate(dayOffset);
     const end = Math.min(toTimestamp(date, CLOSING_TIME), this.options.now);

@@ -43,9 +43,7 @@ async function createOrLinkShop(
     paymentInstructions: `Pay at the counter, or transfer to account 20017${PAYEE_ACCOUNT_ENDING} (${login.businessName}).`,
   };
   try {
-    const shop = await createShop(apiUrl, { ...login, type, openingCash, settings });
-    for (const member of login.staff) await shop.addStaffMember(member);
-    return shop;
+    return await createShop(apiUrl, { ...login, type, openingCash, settings });
   } catch (error) {
     if (hasErrorCode(error, ['email_taken'])) return linkShop(apiUrl, login);
     throw error;

@@ -4,7 +4,7 @@ import type { Changes } from '@/api/generated';
 import { toLocalDate } from '@/domain/dates';
 
 import type { StackConfig } from '../stack/config';
-import { TEST_LOGINS } from '../test-logins';
+import { TEST_LOGINS, type MemberLogin } from '../test-logins';
 import { generateHistory } from './history';
 import type { History, HistoryOptions } from './history-builder';
 import { buildSampleSale } from './sample-sale';
@@ -28,18 +28,27 @@ async function pushMissingRecords(shop: ShopClient, history: History, stored: Ch
   await shop.pushRecords('cashMovement', findMissingRecords(history.cashMovement, stored.cashMovement));
 }
 
+/** Returns the ids of the owner and `staff`. Their count is fixed, because the random sequence depends on it. */
+async function addMissingStaff(
+  shop: ShopClient,
+  staff: readonly MemberLogin[],
+  stored: Changes,
+): Promise<string[]> {
+  const memberIds = stored.staffMember.map(({ id }) => id);
+  for (const member of staff.slice(memberIds.length - 1))
+    memberIds.push((await shop.addStaffMember(member)).id);
+  return memberIds.slice(0, staff.length + 1);
+}
+
 async function seedShop(stack: StackConfig, definition: ShopDefinition): Promise<void> {
   const shop = await openSeedDevice(stack, definition);
   const stored = await shop.pullAllChanges();
-  // The owner replaces a renamed member, which keeps the random sequence unchanged.
-  const staffIds = TEST_LOGINS[definition.type].staff.map(
-    ({ name }) => stored.staffMember.find((member) => member.name === name)?.id ?? shop.owner.id,
-  );
+  const memberIds = await addMissingStaff(shop, TEST_LOGINS[definition.type].staff, stored);
   const options: HistoryOptions = {
     businessId: shop.businessId,
     deviceId: shop.deviceId,
     ownerId: shop.owner.id,
-    memberIds: [shop.owner.id, ...staffIds],
+    memberIds,
     setupDate: toLocalDate(shop.deviceLink.business.createdAt),
     now: Date.now(),
   };

@@ -19,6 +19,7 @@ function getServerEnvironment(stack: StackConfig): Environment {
     ENCRYPTION_KEYS: `1:${Buffer.alloc(32, 'development').toString('base64')}`,
     SMTP_URL: `smtp://127.0.0.1:${stack.ports.smtp}`,
     CORS_ORIGINS: `${stack.previewUrl},http://127.0.0.1:${stack.ports.preview}`,
+    BCRYPT_ROUNDS: '4',
     PYTHONUNBUFFERED: '1',
   };
 }

@@ -1,7 +1,12 @@
+import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
+
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import { noop } from 'es-toolkit';
 
 import { ROOT_DIRECTORY } from './config';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 
 export type ProcessSpec = Exclude<ConcurrentlyCommandInput, string> & { name: string };
 
@@ -14,20 +19,32 @@ export async function runProcess(spec: ProcessSpec): Promise<void> {
 
 /** Starts `services`, calls `initialize`, and stops them all on a signal, an exit or a failed `initialize`. */
 export async function runServices(services: ProcessSpec[], initialize: () => Promise<void>): Promise<void> {
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
   const { commands, result } = concurrently(
     // With exec no shell remains, so a command closes only when the service itself has exited.
     services.map((service) => ({ ...service, command: `exec ${service.command}` })),
-    { cwd: ROOT_DIRECTORY, killOthersOn: ['failure', 'success'], prefixColors: 'auto', padPrefix: true },
+    {
+      cwd: ROOT_DIRECTORY,
+      killOthersOn: ['failure', 'success'],
+      prefixColors: 'auto',
+      padPrefix: true,
+      outputStream,
+    },
   );
-  const exited = result.catch(() => {
-    throw new Error('The services have stopped; their exit codes are above.');
+  const exited = result.catch(noop);
+  const unexpectedExit = exited.then(() => {
+    throw new Error('A service has exited; its output is above.');
   });
+  // A signal reaches each service from the terminal and again from concurrently, which makes them log errors.
+  const stopRequests = STOP_SIGNALS.map((signal) =>
+    once(process, signal).then(() => outputStream.unpipe().resume()),
+  );
   try {
-    await Promise.race([exited, initialize().then(() => exited)]);
-  } catch (error) {
+    await Promise.race([...stopRequests, unexpectedExit, initialize().then(() => unexpectedExit)]);
+  } finally {
     commands.forEach((command) => command.kill('SIGTERM'));
-    await exited.catch(noop);
-    throw error;
+    await exited;
   }
 }
 
