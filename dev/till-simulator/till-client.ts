@@ -1,13 +1,13 @@
-import { retry } from 'es-toolkit';
+import { clamp, Mutex, random, retry } from 'es-toolkit';
 import { io, type Socket } from 'socket.io-client';
 
-import { pairTill, type ErrorBody, type ErrorCode, type ErrorResponse } from '@/api/generated';
+import { type ErrorBody, type ErrorCode, type ErrorResponse, pairTill } from '@/api/generated';
 import type { PaymentMethod } from '@/domain/records';
 
 import { createApiClient } from '../api-client';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
-const MIN_RETRY_DELAY_MS = 500;
+const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const TRANSIENT_ERROR_CODES: ErrorCode[] = ['internal_error', 'rate_limited', 'service_unavailable'];
 
@@ -20,7 +20,7 @@ export interface TillSale {
   occurredAt: string;
 }
 
-export interface SaleAcknowledgement {
+interface SaleAcknowledgement {
   status: 'recorded' | 'duplicate' | 'conflict';
   transactionId: string;
 }
@@ -45,7 +45,8 @@ function isTransientError(error: unknown): boolean {
 }
 
 function getRetryDelayMs(attemptIndex: number): number {
-  return Math.min(MIN_RETRY_DELAY_MS * 2 ** attemptIndex, MAX_RETRY_DELAY_MS);
+  const jitterFactor = random(1, 1.5);
+  return clamp(MIN_RETRY_DELAY_MS * 2 ** attemptIndex * jitterFactor, MAX_RETRY_DELAY_MS);
 }
 
 /** A till that follows `docs/till-protocol.md`. It keeps unacknowledged sales in memory only. */
@@ -53,6 +54,7 @@ export class TillClient {
   /** `socket.disconnect()` and `socket.connect()` simulate a dropped link; pending sales are sent afterwards. */
   readonly socket: Socket<Record<string, never>, TillEvents>;
   private readonly abortController = new AbortController();
+  private readonly sendMutex = new Mutex();
   private refusedConnectionCount = 0;
   private reconnectTimer?: ReturnType<typeof setTimeout>;
 
@@ -76,9 +78,10 @@ export class TillClient {
     });
   }
 
-  /** Sends `sale` until the server acknowledges it. Rejects on a permanent refusal and after `close`. */
+  /** Sends `sale`, after all earlier sales, until it is acknowledged. Rejects on a permanent refusal. */
   async sendSale(sale: TillSale): Promise<SaleAcknowledgement> {
     const { signal } = this.abortController;
+    await this.sendMutex.acquire();
     try {
       return await retry(() => this.emitSale(sale), {
         delay: getRetryDelayMs,
@@ -88,6 +91,8 @@ export class TillClient {
     } catch (error) {
       signal.throwIfAborted();
       throw error;
+    } finally {
+      this.sendMutex.release();
     }
   }
 
