@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 
-import { createClient, type Client } from '@/api/generated/client';
+import { type Client, createClient } from '@/api/generated/client';
 
 /** Returns a client for the generated SDK whose error messages name the request and the server's answer. */
 export function createApiClient(apiUrl: string, token?: string): Client {

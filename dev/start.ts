@@ -7,7 +7,7 @@ import { getStackConfig, type StackConfig } from './stack/config';
 import { buildExpoProcess, renderSamples } from './stack/frontend';
 import { assertPrerequisites } from './stack/prerequisites';
 import { runScript, runServices } from './stack/processes';
-import { TEST_LOGINS, TEST_PASSWORD, type ShopLogin } from './test-logins';
+import { type ShopLogin, TEST_LOGINS, TEST_PASSWORD } from './test-logins';
 
 /** Container, virtual machine and VPN interfaces, which a phone cannot reach. */
 const VIRTUAL_INTERFACE_PATTERN = /^(docker|br-|bridge|veth|virbr|vbox|vmnet|tun|utun|wg|tailscale)/;

@@ -3,7 +3,7 @@ import { clamp, sumBy } from 'es-toolkit';
 import { v5 as uuidV5 } from 'uuid';
 
 import type { Changes } from '@/api/generated';
-import { addToDate, HOUR_MS, toTimestamp, type LocalDate } from '@/domain/dates';
+import { addToDate, HOUR_MS, type LocalDate, toTimestamp } from '@/domain/dates';
 import { getBalanceEffect } from '@/domain/effects';
 import type { Customer, Payable, Transaction } from '@/domain/records';
 

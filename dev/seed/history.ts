@@ -5,7 +5,7 @@ import { getCashEffect } from '@/domain/effects';
 
 import { buildCashMovement, buildCatalogItem, buildCustomer } from '../factories';
 import { addDailyExpenses } from './expenses';
-import { HistoryBuilder, roundDown, type History, type HistoryOptions } from './history-builder';
+import { type History, HistoryBuilder, type HistoryOptions, roundDown } from './history-builder';
 import { addDailyRepayments, addDailySales, type SeededCustomer } from './sales';
 import type { CustomerDefinition, ShopDefinition } from './shop-definition';
 

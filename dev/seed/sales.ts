@@ -6,7 +6,7 @@ import { getDefaultDueDate } from '@/domain/open-debts';
 import type { Customer, PaymentMethod, Transaction } from '@/domain/records';
 
 import { buildLineItem } from '../factories';
-import { roundDown, type HistoryBuilder } from './history-builder';
+import { type HistoryBuilder, roundDown } from './history-builder';
 import { SAMPLE_AMOUNTS } from './sample-sale';
 import type { CustomerDefinition } from './shop-definition';
 

@@ -4,10 +4,10 @@ import path from 'node:path';
 
 import { isAxiosError } from 'axios';
 
-import { getTillStatus, type DeviceLink, type ErrorCode, type ErrorResponse } from '@/api/generated';
+import { type DeviceLink, type ErrorCode, type ErrorResponse, getTillStatus } from '@/api/generated';
 
 import type { StackConfig } from '../stack/config';
-import { TEST_LOGINS, type ShopLogin } from '../test-logins';
+import { type ShopLogin, TEST_LOGINS } from '../test-logins';
 import { PAYEE_ACCOUNT_ENDING } from './sample-sale';
 import { createShop, linkShop, ShopClient } from './shop-client';
 import type { ShopDefinition } from './shop-definition';

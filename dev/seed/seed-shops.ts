@@ -4,7 +4,7 @@ import type { Changes } from '@/api/generated';
 import { toLocalDate } from '@/domain/dates';
 
 import type { StackConfig } from '../stack/config';
-import { TEST_LOGINS, type MemberLogin } from '../test-logins';
+import { type MemberLogin, TEST_LOGINS } from '../test-logins';
 import { generateHistory } from './history';
 import type { History, HistoryOptions } from './history-builder';
 import { buildSampleSale } from './sample-sale';

@@ -8,13 +8,13 @@ import { BUSINESS_PROFILES } from '@/constants/business-types';
 import type { BusinessType, RecordByEntity, Role, WritableEntity } from '@/domain/records';
 
 import { createApiClient } from '../api-client';
-import { TEST_PASSWORD, type MemberLogin, type ShopLogin } from '../test-logins';
+import { type MemberLogin, type ShopLogin, TEST_PASSWORD } from '../test-logins';
 
 const MAX_PUSH_RECORD_COUNT = 500;
 const DEFAULT_DEVICE: api.NewDevice = { label: 'Counter tablet', kind: 'tablet' };
 
 type OwnerLogin = Omit<ShopLogin, 'staff'>;
-export type ShopMember = MemberLogin & { id: string };
+type ShopMember = MemberLogin & { id: string };
 
 export interface ShopOptions extends Partial<OwnerLogin> {
   type?: BusinessType;

@@ -4,11 +4,13 @@ import waitOn from 'wait-on';
 
 import { SERVER_DIRECTORY, type StackConfig } from './config';
 import { createDatabaseIfMissing } from './database';
-import { runProcess, type ProcessSpec } from './processes';
+import { type ProcessSpec, runProcess } from './processes';
 
 type Environment = Record<string, string>;
 
 export const STARTUP_TIMEOUT_MS = 120_000;
+/** With the default timeout, gunicorn kills a worker that starts slowly on a busy computer. */
+const GUNICORN_FLAGS = '--timeout 0 --graceful-timeout 1 --no-control-socket';
 
 function getServerEnvironment(stack: StackConfig): Environment {
   return {
@@ -47,11 +49,7 @@ export function buildBackendServices(
   const env = { ...getServerEnvironment(stack), ...options.environment };
   const apiFlags = `--bind ${options.apiHost}:${stack.ports.api}${options.reload ? ' --reload' : ''}`;
   return [
-    buildServerProcess(
-      'api',
-      `gunicorn tsideb.wsgi:app --graceful-timeout 1 --no-control-socket ${apiFlags}`,
-      env,
-    ),
+    buildServerProcess('api', `gunicorn tsideb.wsgi:app ${GUNICORN_FLAGS} ${apiFlags}`, env),
     buildServerProcess('worker', 'celery --quiet --app tsideb.worker:celery_app worker --pool solo', env),
     {
       name: 'mail',

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { ROOT_DIRECTORY, SAMPLES_DIRECTORY } from './config';
-import { runProcess, type ProcessSpec } from './processes';
+import { type ProcessSpec, runProcess } from './processes';
 
 const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
