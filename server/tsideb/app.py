@@ -24,6 +24,8 @@ from tsideb.task_queue import create_celery_app
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 REDIS_TIMEOUT_SECONDS = 2
+# A smaller response fits in one packet.
+MIN_COMPRESSED_BYTES = 1200
 
 
 def create_app(config: Config | None = None) -> Flask:
@@ -84,7 +86,11 @@ def _configure_mail(app: Flask, config: Config) -> None:
 
 def _configure_http(app: Flask, config: Config) -> None:
     # gzip is the one encoding that the HTTP stacks of both Android and iOS request.
-    app.config.update(COMPRESS_ALGORITHM="gzip", COMPRESS_MIMETYPES=["application/json"])
+    app.config.update(
+        COMPRESS_ALGORITHM="gzip",
+        COMPRESS_MIMETYPES=["application/json"],
+        COMPRESS_MIN_SIZE=MIN_COMPRESSED_BYTES,
+    )
     Compress(app)
     if config.cors_origins:
         CORS(app, origins=config.cors_origins, max_age=3600)

@@ -1,7 +1,21 @@
 """The SQLAlchemy base class, session and encrypted column type."""
 
+from functools import cache
+from typing import Any, Self
+
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, Dialect, LargeBinary, MetaData, Text, TypeDecorator
+from sqlalchemy import (
+    BigInteger,
+    Dialect,
+    LargeBinary,
+    MetaData,
+    Select,
+    Text,
+    TypeDecorator,
+    bindparam,
+    inspect,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, registry
 
 from tsideb.encryption import get_key_ring
@@ -20,8 +34,21 @@ class Base(DeclarativeBase):
         type_annotation_map={int: BigInteger, str: Text},
     )
 
+    @classmethod
+    def find_row(cls, *primary_key: object) -> Self | None:
+        parameters = {f"key_{index}": value for index, value in enumerate(primary_key)}
+        row: Self | None = db.session.scalar(_build_key_query(cls), parameters)
+        return row
+
     def update_digests(self) -> None:
         """Recompute the row's keyed digests, if it has any, under the current key."""
+
+
+@cache
+def _build_key_query(model: type[Base]) -> Select[Any]:
+    # Session.get builds its statement on every call, which costs more than running it.
+    columns = enumerate(inspect(model).primary_key)
+    return select(model).where(*(column == bindparam(f"key_{index}") for index, column in columns))
 
 
 class EncryptedText(TypeDecorator[str]):

@@ -1,5 +1,6 @@
 """The base model and the field types that all request, response and record schemas share."""
 
+from functools import cache
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -21,6 +22,19 @@ class ApiModel(BaseModel):
         hide_input_in_errors=True,
         frozen=True,
     )
+
+
+class ParameterModel(ApiModel):
+    """A query string or a form. flask-openapi3 reads its JSON schema on every request, so that is cached."""
+
+    @classmethod
+    def model_json_schema(cls, *arguments: Any, **options: Any) -> dict[str, Any]:
+        return cls._build_json_schema(*arguments, **options)
+
+    @classmethod
+    @cache
+    def _build_json_schema(cls, *arguments: Any, **options: Any) -> dict[str, Any]:
+        return super().model_json_schema(*arguments, **options)
 
 
 def _validate_depth(value: object, remaining_depth: int = MAX_JSON_DEPTH) -> object:

@@ -2,7 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.schema import SchemaItem
 
 revision = "0001"
@@ -47,7 +47,7 @@ def create_account_tables() -> None:
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("owner_user_id", sa.Uuid, nullable=False, unique=True),
         sa.Column("owner_member_id", sa.Uuid, nullable=False),
-        sa.Column("last_revision", sa.BigInteger, nullable=False),
+        sa.Column("last_revision_by_entity", JSONB, nullable=False),
         sa.Column("sync_epoch", sa.Uuid, nullable=False),
         sa.ForeignKeyConstraint(["owner_user_id"], ["users.id"], ondelete="CASCADE"),
     )

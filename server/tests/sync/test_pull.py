@@ -40,7 +40,9 @@ def test_pages_hold_1000_records_across_entities(device):
     ] == [(600, 400, 200), (0, 200, 0)]
 
 
-def test_page_is_compressed(device):
+def test_page_larger_than_one_packet_is_compressed(device):
+    device.push_records("transaction", build_transaction(), build_transaction())
+
     response = device.get("/sync/pull", headers={"Accept-Encoding": "gzip"})
 
     assert json.loads(gzip.decompress(response.data))["changes"] == device.pull_page()["changes"]

@@ -14,7 +14,7 @@ ALGORITHM = "HS256"
 
 
 def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_config().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.Key.from_secret(get_config().secret_key.get_secret_value(), ALGORITHM)
 
 
 class Claims(BaseModel):

@@ -4,6 +4,7 @@ from typing import ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tsideb.businesses.records import BusinessRecord, DeviceRecord, SettingsRecord, StaffMemberRecord
@@ -19,9 +20,14 @@ class Business(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
     owner_member_id: Mapped[UUID]
-    last_revision: Mapped[int] = mapped_column(default=0)
+    # Lets a pull skip the tables that have nothing new, which is most of them.
+    last_revision_by_entity: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
     # Part of every cursor, so that replacing it after a restore invalidates them all.
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
+
+    @property
+    def last_revision(self) -> int:
+        return max(self.last_revision_by_entity.values(), default=0)
 
 
 class DeletedBusiness(Base):

@@ -4,16 +4,16 @@ from uuid import UUID
 
 from flask_openapi3.models.file import FileStorage
 
-from tsideb.schemas import ApiModel
+from tsideb.schemas import ApiModel, ParameterModel
 
 
 class ReceiptPath(ApiModel):
     receipt_id: UUID
 
 
-class ImageQuery(ApiModel):
+class ImageQuery(ParameterModel):
     image_id: UUID
 
 
-class ImageUpload(ApiModel):
+class ImageUpload(ParameterModel):
     image: FileStorage

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from itertools import count
 from uuid import UUID
 
 from tsideb.businesses.models import Business
@@ -16,8 +17,9 @@ class ChangeSet:
     def __init__(self, business: Business) -> None:
         self.business = business
         self.business_id = business.id
-        self.last_revision = business.last_revision
         self.time = get_time_ms()
+        self.revision_by_entity: dict[str, int] = {}
+        self._revisions = count(business.last_revision + 1)
 
     def save_record(self, row: RecordRow[RecordT], record: RecordT) -> None:
         """Store the record in a new or an existing row."""
@@ -34,8 +36,7 @@ class ChangeSet:
 
     def assign_revision(self, row: AnyRecordRow) -> None:
         """Include the row in every device's next pull."""
-        self.last_revision += 1
-        row.revision = self.last_revision
+        row.revision = self.revision_by_entity[row.entity] = next(self._revisions)
 
 
 @contextmanager
@@ -55,9 +56,8 @@ def change_business(business_id: UUID, announce: bool = True) -> Iterator[Change
     except BaseException:
         db.session.rollback()
         raise
-    has_new_revision = changes.last_revision > business.last_revision
-    business.last_revision = changes.last_revision
+    business.last_revision_by_entity = business.last_revision_by_entity | changes.revision_by_entity
     db.session.flush()
-    device_ids = live.list_linked_device_ids(business_id) if announce and has_new_revision else []
+    device_ids = live.list_linked_device_ids(business_id) if announce and changes.revision_by_entity else []
     db.session.commit()
     live.announce_revision(device_ids)

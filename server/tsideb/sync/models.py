@@ -7,7 +7,7 @@ from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, Select, select, 
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 from sqlalchemy.schema import SchemaItem
 
-from tsideb.database import Base, EncryptedText, db
+from tsideb.database import Base, EncryptedText
 from tsideb.errors import ApiError, ErrorCode
 from tsideb.schemas import Record
 
@@ -47,10 +47,6 @@ class RecordRow(BusinessScopedRow, Generic[RecordT]):
     @classmethod
     def __table_args__(cls) -> tuple[SchemaItem, ...]:
         return (Index(None, "business_id", "revision"), *cls.constraints)
-
-    @classmethod
-    def find_row(cls, business_id: UUID, record_id: UUID) -> Self | None:
-        return db.session.get(cls, (business_id, record_id))
 
     @classmethod
     def get_row(cls, business_id: UUID, record_id: UUID) -> Self:

@@ -1,46 +1,32 @@
 """Reads the records that changed after a cursor."""
 
 import re
+from collections.abc import Sequence
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, Text, bindparam, func, literal_column, select, union_all
+from sqlalchemy import Row, Select, Text, bindparam, func, literal_column, select, union_all
 
 from tsideb.businesses.models import Business
 from tsideb.clock import get_time_ms
 from tsideb.database import db
 from tsideb.errors import ApiError, ErrorCode
-from tsideb.sync.entities import ROW_TYPE_BY_ENTITY, ROW_TYPES
-from tsideb.sync.models import AnyRecordRow
+from tsideb.sync.entities import ROW_TYPE_BY_ENTITY
 
 PAGE_SIZE = 1000
 CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<revision>[0-9]{1,18})")
 
 
-def _select_changes(row_type: type[AnyRecordRow]) -> Select[str, int, str]:
-    entity = literal_column(f"'{row_type.entity}'", Text).label("entity")
-    return select(entity, row_type.revision, row_type.payload).where(
-        row_type.business_id == bindparam("business_id"), row_type.revision > bindparam("revision")
-    )
-
-
-def _build_page_query() -> CompoundSelect[str, int, str]:
-    # One statement reads all tables from one snapshot. The inner limits let PostgreSQL merge index scans.
-    pages = (_select_changes(row_type).order_by(row_type.revision).limit(PAGE_SIZE) for row_type in ROW_TYPES)
-    return union_all(*pages).order_by("revision").limit(PAGE_SIZE)
-
-
-PAGE_QUERY = _build_page_query()
-COUNT_QUERY = select(func.count()).select_from(union_all(*map(_select_changes, ROW_TYPES)).subquery())
-
-
 def serialize_page(business_id: UUID, cursor: str | None) -> str:
     """Return a PullResponse as JSON. Payloads are stored as JSON, so they are joined without parsing."""
-    business = db.session.get_one(Business, business_id)
-    revision = _parse_cursor(business, cursor) if cursor else 0
-    rows = db.session.execute(PAGE_QUERY, {"business_id": business_id, "revision": revision}).all()
-    if rows:
-        revision = rows[-1].revision
-    remaining_count = _count_changes(business_id, revision) if len(rows) == PAGE_SIZE else 0
+    business = Business.find_row(business_id)
+    if business is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, f"business {business_id} was deleted")
+    rows = _load_page(business, _parse_cursor(business, cursor) if cursor else 0)
+    if len(rows) == PAGE_SIZE:
+        revision, remaining_count = rows[-1].revision, _count_changes(business, rows[-1].revision)
+    else:
+        revision, remaining_count = business.last_revision, 0
 
     payloads: dict[str, list[str]] = {entity: [] for entity in ROW_TYPE_BY_ENTITY}
     for entity, _, payload in rows:
@@ -52,16 +38,53 @@ def serialize_page(business_id: UUID, cursor: str | None) -> str:
     )
 
 
-def _count_changes(business_id: UUID, revision: int) -> int:
-    return db.session.execute(COUNT_QUERY, {"business_id": business_id, "revision": revision}).scalar_one()
-
-
 def _parse_cursor(business: Business, cursor: str) -> int:
     match = CURSOR_PATTERN.fullmatch(cursor)
-    if match and match["epoch"] == business.sync_epoch.hex:
-        revision = int(match["revision"])
-        if revision <= business.last_revision:
-            return revision
-    raise ApiError(
-        ErrorCode.CURSOR_INVALID, "since is not a current cursor; upload again and pull everything"
+    if (
+        match
+        and match["epoch"] == business.sync_epoch.hex
+        and int(match["revision"]) <= business.last_revision
+    ):
+        return int(match["revision"])
+    raise ApiError(ErrorCode.CURSOR_INVALID, "since is not a current cursor; upload and pull everything")
+
+
+def _load_page(business: Business, since: int) -> Sequence[Row[str, int, str]]:
+    entities = tuple(
+        entity for entity, revision in business.last_revision_by_entity.items() if revision > since
+    )
+    if not entities:
+        return []
+    return db.session.execute(_build_page_query(entities), _bind_range(business, since)).all()
+
+
+def _count_changes(business: Business, since: int) -> int:
+    return db.session.execute(_build_count_query(), _bind_range(business, since)).scalar_one()
+
+
+def _bind_range(business: Business, since: int) -> dict[str, object]:
+    # Every revision up to the business's last one is committed. A later one belongs to the next pull.
+    return {"business_id": business.id, "first": since + 1, "last": business.last_revision}
+
+
+@lru_cache
+def _build_page_query(entities: tuple[str, ...]) -> Select[str, int, str]:
+    # The inner limits let PostgreSQL merge index scans rather than sort every changed row.
+    pages = (_select_changes(entity).order_by("revision").limit(PAGE_SIZE) for entity in entities)
+    merged = union_all(*pages).subquery()
+    return select(merged).order_by("revision").limit(PAGE_SIZE)
+
+
+@lru_cache
+def _build_count_query() -> Select[int]:
+    return select(func.count()).select_from(union_all(*map(_select_changes, ROW_TYPE_BY_ENTITY)).subquery())
+
+
+def _select_changes(entity: str) -> Select[str, int, str]:
+    row_type = ROW_TYPE_BY_ENTITY[entity]
+    return select(
+        literal_column(f"'{entity}'", Text).label("entity"), row_type.revision, row_type.payload
+    ).where(
+        row_type.business_id == bindparam("business_id"),
+        row_type.revision.between(bindparam("first"), bindparam("last")),
     )

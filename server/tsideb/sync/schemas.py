@@ -22,7 +22,7 @@ from tsideb.ledger.records import (
 )
 from tsideb.receipts.records import ReceiptRecord
 from tsideb.retention.records import RetentionBatchRecord
-from tsideb.schemas import MAX_SAFE_INTEGER, ApiModel, Instant, Record
+from tsideb.schemas import MAX_SAFE_INTEGER, ApiModel, Instant, ParameterModel, Record
 
 MAX_PUSH_RECORD_COUNT = 500
 MAX_RECORD_LENGTH = 1024 * 1024
@@ -168,7 +168,7 @@ class PushResponse(ApiModel):
     server_time: Instant
 
 
-class PullQuery(ApiModel):
+class PullQuery(ParameterModel):
     since: str | None = Field(default=None, description="The last cursor; absent for the first pull")
 
 
