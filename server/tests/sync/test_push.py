@@ -168,6 +168,15 @@ def test_unapplied_edit_puts_the_stored_version_in_the_next_pull(device, fields)
     assert device.pull_records("transaction", cursor) == [sale]
 
 
+def test_identical_record_under_a_new_sequence_gets_no_revision(device):
+    sale = build_transaction()
+    device.push_records("transaction", sale)
+    cursor = device.get_cursor()
+
+    assert device.push_records("transaction", sale) == ["superseded"]
+    assert device.get_cursor() == cursor
+
+
 def test_batch_over_500_records_is_refused(device):
     items = [device.build_item("catalogItem", build_catalog_item()) for _ in range(501)]
 

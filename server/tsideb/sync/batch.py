@@ -39,7 +39,7 @@ class PushBatch:
             key = RecordKey(item.entity, item.data.id)
             outcome = self._apply_record(key, item)
         if key is not None and outcome is not PushOutcome.APPLIED:
-            self._working_set.resend_record(key)
+            self._working_set.resend_if_different(key, item.data)
         return outcome
 
     def _apply_record(self, key: RecordKey, item: PushEnvelope) -> PushOutcome | RejectionCode:

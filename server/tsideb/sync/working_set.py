@@ -38,9 +38,9 @@ class WorkingSet:
             self._rows[key] = ROW_TYPE_BY_ENTITY[key.entity]()
         self._changes.save_record(self._rows[key], record)
 
-    def resend_record(self, key: RecordKey) -> None:
+    def resend_if_different(self, key: RecordKey, pushed: object) -> None:
         """Put the stored version, if any, in the next pull, where it replaces the device's own."""
-        if key in self._rows:
+        if key in self._rows and self._rows[key].record != pushed:
             self._changes.assign_revision(self._rows[key])
 
 
