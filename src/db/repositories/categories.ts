@@ -1,0 +1,26 @@
+import { and, desc, gte, inArray } from 'drizzle-orm';
+
+import { DAY_MS } from '@/domain/dates';
+import type { TransactionKind } from '@/domain/records';
+
+import type { ReadContext } from '../context';
+import { transactions } from '../schema';
+
+const RECENT_WINDOW_MS = 7 * DAY_MS;
+
+/** Returns the one of `categories` that a recent entry of `kinds` used last, or else the first. */
+export function getDefaultCategory(
+  { database, now }: ReadContext,
+  kinds: TransactionKind[],
+  categories: string[],
+): string {
+  const { category, kind, occurredAt } = transactions;
+  const lastEntry = database
+    .select({ category })
+    .from(transactions)
+    .where(and(gte(occurredAt, now - RECENT_WINDOW_MS), inArray(kind, kinds), inArray(category, categories)))
+    .orderBy(desc(occurredAt))
+    .limit(1)
+    .get();
+  return lastEntry?.category ?? categories[0] ?? '';
+}

@@ -1,0 +1,21 @@
+import type { Database } from '../database';
+import { deviceState } from '../schema';
+
+export type DeviceState = Omit<typeof deviceState.$inferSelect, 'id'>;
+
+const ROW_ID = 1;
+
+export function getDeviceState(database: Database): DeviceState {
+  return (
+    database.select().from(deviceState).get() ??
+    database.insert(deviceState).values({ id: ROW_ID }).returning().get()
+  );
+}
+
+export function updateDeviceState(database: Database, changes: Partial<DeviceState>): void {
+  database
+    .insert(deviceState)
+    .values({ id: ROW_ID, ...changes })
+    .onConflictDoUpdate({ target: deviceState.id, set: changes })
+    .run();
+}

@@ -1,0 +1,152 @@
+/** Every path that creates or changes a transaction goes through this module, and so through its rules. */
+import { isEqual, pick, pickBy } from 'es-toolkit';
+
+import { CreditLimitError, findCreditLimitExcess } from '@/domain/credit-limit';
+import { type LocalDate, moveToDate } from '@/domain/dates';
+import { getBalanceEffect } from '@/domain/effects';
+import { assertValidAmount } from '@/domain/money';
+import { assertOwner, getVisibleSince } from '@/domain/permissions';
+import type { PaymentMethod, Transaction, TransactionKind } from '@/domain/records';
+
+import type { WriteContext } from '../context';
+import { getRecord } from '../record-store';
+import { saveRecord } from '../save-record';
+import { addAuditEntry } from './audit-entries';
+import { getCustomerBalance } from './balances';
+
+type Draft = Omit<Transaction, 'updatedAt'>;
+
+export type TransactionChanges = Partial<
+  Pick<
+    Transaction,
+    | 'amount'
+    | 'method'
+    | 'category'
+    | 'customerId'
+    | 'reference'
+    | 'note'
+    | 'occurredAt'
+    | 'items'
+    | 'discount'
+    | 'dueDate'
+    | 'servedBy'
+  >
+>;
+
+export type NewTransaction = Pick<Transaction, 'kind' | 'amount' | 'method'> &
+  TransactionChanges &
+  Partial<Pick<Transaction, 'id' | 'billNumber' | 'payableId' | 'groupId'>> & {
+    /** Puts the entry on this date at the current time of day, unless `occurredAt` is given. */
+    date?: LocalDate | null;
+  };
+
+const DEFAULT_FIELDS = {
+  category: '',
+  customerId: null,
+  reference: null,
+  note: null,
+  source: 'app',
+  voided: false,
+  voidReason: null,
+  items: [],
+  discount: 0,
+  billNumber: null,
+  dueDate: null,
+  servedBy: null,
+  payableId: null,
+  groupId: null,
+  limitApprovedBy: null,
+  tillSaleId: null,
+} satisfies Partial<Transaction>;
+
+function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
+  return pickBy(fields, (value) => value !== undefined);
+}
+
+function resolveKind(kind: TransactionKind, method: PaymentMethod): TransactionKind {
+  if (kind !== 'sale' && kind !== 'credit_sale') return kind;
+  return method === 'credit' ? 'credit_sale' : 'sale';
+}
+
+/** Returns the approving owner's id if `draft` passes the credit limit; throws if nobody has approved. */
+function enforceCreditLimit(
+  context: WriteContext,
+  draft: Draft,
+  previous: Transaction | null,
+): string | null {
+  if (draft.kind !== 'credit_sale' || draft.customerId === null) return null;
+  const customer = getRecord(context.database, 'customer', draft.customerId);
+  const increase = draft.amount - (previous?.customerId === customer.id ? getBalanceEffect(previous) : 0);
+  const excess = findCreditLimitExcess(
+    customer.creditLimit,
+    getCustomerBalance(context.database, customer.id),
+    increase,
+  );
+  if (excess === null) return null;
+  if (context.limitApprovedBy === null) throw new CreditLimitError(customer.name, excess);
+  addAuditEntry(context, 'transaction.limit_overridden', draft.id, {
+    ...excess,
+    approvedBy: context.limitApprovedBy,
+  });
+  return context.limitApprovedBy;
+}
+
+function saveTransaction(context: WriteContext, fields: Draft, previous: Transaction | null): Transaction {
+  const draft = { ...fields, kind: resolveKind(fields.kind, fields.method) };
+  assertValidAmount(draft.amount);
+  if (getBalanceEffect(draft) !== 0 && draft.customerId === null && draft.source !== 'till') {
+    throw new Error(`customerId is required when kind is "${draft.kind}"`);
+  }
+  const limitApprovedBy = enforceCreditLimit(context, draft, previous) ?? draft.limitApprovedBy;
+  return saveRecord(context, 'transaction', { ...draft, limitApprovedBy });
+}
+
+/** A sale with method `credit` is saved as a `credit_sale`. Throws `CreditLimitError` over the limit. */
+export function createTransaction(context: WriteContext, { date, ...fields }: NewTransaction): Transaction {
+  const { actor, now, deviceId } = context;
+  const draft: Draft = {
+    ...DEFAULT_FIELDS,
+    id: context.createId(),
+    occurredAt: date ? moveToDate(now, date) : now,
+    createdBy: actor.id,
+    deviceId,
+    ...omitUndefined(fields),
+    ...pick(fields, ['kind', 'amount', 'method']),
+  };
+  const isBackdated = draft.occurredAt < getVisibleSince(actor, now);
+  if (isBackdated || draft.kind === 'write_off' || draft.payableId !== null) assertOwner(actor);
+  if (isBackdated)
+    addAuditEntry(context, 'transaction.backdated', draft.id, { occurredAt: draft.occurredAt });
+  return saveTransaction(context, draft, null);
+}
+
+function getChangeableTransaction(context: WriteContext, id: string): Transaction {
+  assertOwner(context.actor);
+  const transaction = getRecord(context.database, 'transaction', id);
+  if (transaction.voided) throw new Error(`transaction ${id} is voided, and a void is final`);
+  return transaction;
+}
+
+/** The audit entry's details hold the changed fields as `before` and `after`. */
+export function editTransaction(context: WriteContext, id: string, changes: TransactionChanges): Transaction {
+  const previous = getChangeableTransaction(context, id);
+  const after = pickBy(omitUndefined(changes), (value, field) => !isEqual(value, previous[field]));
+  if (Object.keys(after).length === 0) return previous;
+  const transaction = saveTransaction(context, { ...previous, ...after }, previous);
+  addAuditEntry(context, 'transaction.edited', id, {
+    before: pickBy(previous, (_, field) => field in after),
+    after,
+  });
+  return transaction;
+}
+
+export function voidTransaction(context: WriteContext, id: string, reason: string): Transaction {
+  if (reason.trim() === '') throw new Error('reason must not be blank');
+  const transaction = saveRecord(context, 'transaction', {
+    ...getChangeableTransaction(context, id),
+    voided: true,
+    voidReason: reason,
+  });
+  addAuditEntry(context, 'transaction.voided', id, { reason });
+  return transaction;
+}

@@ -1,0 +1,53 @@
+/** State that belongs to this device and is never synced. */
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { RejectionCode } from '@/api/generated';
+import type { RecordByEntity, WritableEntity } from '@/domain/records';
+
+export type Appearance = 'system' | 'light' | 'dark';
+export type OutboxPayload = { [E in WritableEntity]: { entity: E; data: RecordByEntity[E] } }[WritableEntity];
+
+/** One row. */
+export const deviceState = sqliteTable('device_state', {
+  id: integer().primaryKey(),
+  /** Null while the device is signed out. */
+  deviceId: text(),
+  isRestoring: integer({ mode: 'boolean' }).notNull().default(false),
+  isRevoked: integer({ mode: 'boolean' }).notNull().default(false),
+  pullCursor: text(),
+  lastSyncAt: integer(),
+  clockOffsetMs: integer().notNull().default(0),
+  trustedTime: integer().notNull().default(0),
+  lastBillSequence: integer().notNull().default(0),
+  isChecklistDismissed: integer({ mode: 'boolean' }).notNull().default(false),
+  appearance: text().$type<Appearance>().notNull().default('system'),
+});
+
+/** A record is pending while it has an entry here, and in conflict once that entry has a `rejectionCode`. */
+export const outbox = sqliteTable(
+  'outbox',
+  {
+    sequence: integer().primaryKey({ autoIncrement: true }),
+    actionId: text().notNull(),
+    actorId: text().notNull(),
+    recordId: text().notNull(),
+    rejectionCode: text().$type<RejectionCode>(),
+    payload: text({ mode: 'json' }).$type<OutboxPayload>().notNull(),
+  },
+  (table) => [index('outbox_by_record').on(table.recordId)],
+);
+
+/** Receipt photos that exist only on this device. */
+export const imageUploads = sqliteTable('image_uploads', {
+  imageId: text().primaryKey(),
+  receiptId: text().notNull(),
+  actionId: text().notNull(),
+});
+
+export const pinAttempts = sqliteTable('pin_attempts', {
+  memberId: text().primaryKey(),
+  pinVersion: integer().notNull(),
+  failedAttempts: integer().notNull(),
+  /** On the trusted clock; see `sync/clock.ts`. */
+  lockedUntil: integer(),
+});

@@ -1,0 +1,65 @@
+/** Tables derived from the synced records by `db/projections`, so that no screen sums the whole history. */
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { PaymentMethod, TransactionKind } from '@/domain/records';
+
+/** Non-voided transactions, summed by Thimphu date. */
+export const dailyTotals = sqliteTable(
+  'daily_totals',
+  {
+    date: text().notNull(),
+    kind: text().$type<TransactionKind>().notNull(),
+    method: text().$type<PaymentMethod>().notNull(),
+    category: text().notNull(),
+    amount: integer().notNull(),
+    entryCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.date, table.kind, table.method, table.category] })],
+);
+
+/** One row: the cash on hand. */
+export const cashBalance = sqliteTable('cash_balance', {
+  id: integer().primaryKey(),
+  amount: integer().notNull(),
+});
+
+export const customerSummaries = sqliteTable(
+  'customer_summaries',
+  {
+    customerId: text().primaryKey(),
+    balance: integer().notNull(),
+    archived: integer({ mode: 'boolean' }).notNull(),
+    sortName: text().notNull(),
+    searchText: text().notNull(),
+    lastActivityAt: integer().notNull(),
+    oldestDebtAt: integer(),
+    earliestDueDate: text(),
+  },
+  (table) => [
+    index('customer_summaries_by_balance').on(table.balance, table.customerId),
+    index('customer_summaries_by_name').on(table.sortName, table.customerId),
+    index('customer_summaries_by_activity').on(table.lastActivityAt, table.customerId),
+    index('customer_summaries_by_debt_age').on(table.oldestDebtAt, table.customerId),
+  ],
+);
+
+/** Customers whose summary awaits `refreshProjections`, with the balance change that it has yet to apply. */
+export const staleCustomers = sqliteTable('stale_customers', {
+  customerId: text().primaryKey(),
+  balanceChange: integer().notNull(),
+});
+
+export const openDebts = sqliteTable(
+  'open_debts',
+  {
+    customerId: text().notNull(),
+    transactionId: text(),
+    remainingAmount: integer().notNull(),
+    occurredAt: integer().notNull(),
+    dueDate: text().notNull(),
+  },
+  (table) => [
+    index('open_debts_by_customer').on(table.customerId, table.transactionId),
+    index('open_debts_by_due_date').on(table.dueDate, table.remainingAmount),
+  ],
+);

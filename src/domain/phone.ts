@@ -1,0 +1,18 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+/** Landlines are commonly written with a leading zero ("02 322456") that is not part of the number. */
+const TRUNK_PREFIX_PATTERN = /^\(?0(?!0)/;
+
+/** Returns the E.164 form of a valid Bhutanese mobile or landline number, or null for any other `text`. */
+export function parseBhutanPhone(text: string): string | null {
+  const phone = parsePhoneNumberFromString(text.trim().replace(TRUNK_PREFIX_PATTERN, ''), {
+    defaultCountry: 'BT',
+    extract: false,
+  });
+  return phone?.country === 'BT' && phone.isValid() ? phone.number : null;
+}
+
+/** Formats "+97517123456" as "17 12 34 56". */
+export function formatPhone(phoneE164: string): string {
+  return parsePhoneNumberFromString(phoneE164)?.formatNational() ?? phoneE164;
+}

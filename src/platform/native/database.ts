@@ -1,0 +1,45 @@
+import { getRandomBytesAsync } from 'expo-crypto';
+import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqlConnection } from '../services';
+import { encodeHex } from './crypto';
+import { secretStore } from './secrets';
+
+const KEY_SECRET_NAME = 'database-key';
+const KEY_BYTE_COUNT = 32;
+const DATABASE_NAME = 'tsideb.db';
+
+async function createKey(): Promise<string> {
+  const key = encodeHex(await getRandomBytesAsync(KEY_BYTE_COUNT));
+  await secretStore.setItem(KEY_SECRET_NAME, key);
+  return key;
+}
+
+function openWithKey(key: string): SQLiteDatabase {
+  const database = openDatabaseSync(DATABASE_NAME);
+  // The x'…' form passes a raw key, which spares SQLCipher's slow key derivation at each start.
+  database.execSync(`PRAGMA key = "x'${key}'"; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;`);
+  return database;
+}
+
+export async function openEncryptedDatabase(): Promise<SqlConnection> {
+  let database = openWithKey((await secretStore.getItem(KEY_SECRET_NAME)) ?? (await createKey()));
+  return {
+    queryObjects: (sql, parameters) => database.getAllSync(sql, parameters),
+
+    queryArrays: (sql, parameters) => {
+      const statement = database.prepareSync(sql);
+      try {
+        return statement.executeForRawResultSync(parameters).getAllSync();
+      } finally {
+        statement.finalizeSync();
+      }
+    },
+
+    erase: async () => {
+      database.closeSync();
+      deleteDatabaseSync(DATABASE_NAME);
+      database = openWithKey(await createKey());
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import * as Sentry from '@sentry/react-native';
+import * as Device from 'expo-device';
+
+import { MAX_LENGTH } from '@/domain/limits';
+import { i18n } from '@/locales';
+
+import type { PlatformServices } from '../services';
+import { createConnectivityService } from './connectivity';
+import { cryptoService } from './crypto';
+import { openEncryptedDatabase } from './database';
+import { DatePicker } from './date-picker';
+import { fileService } from './files';
+import { ImageViewer } from './image-viewer';
+import { pickerService } from './pickers';
+import { secretStore } from './secrets';
+import { sharingService } from './sharing';
+import { systemClock } from './system-clock';
+
+export function createNativeServices(): PlatformServices {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the bundle is built');
+  return {
+    apiUrl,
+    deviceDescription: {
+      label: Device.modelName?.slice(0, MAX_LENGTH.name) ?? i18n.t('unnamedDevice'),
+      kind: Device.deviceType === Device.DeviceType.TABLET ? 'tablet' : 'phone',
+    },
+    openDatabase: openEncryptedDatabase,
+    secrets: secretStore,
+    crypto: cryptoService,
+    systemClock,
+    files: fileService,
+    connectivity: createConnectivityService(),
+    reportError: (error) => Sentry.captureException(error),
+    pickers: pickerService,
+    sharing: sharingService,
+    DatePicker,
+    ImageViewer,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}

@@ -1,0 +1,29 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import type { LocalFile, SharingService } from '../services';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+/** The recipient sees the file's name, and the rendering libraries choose a random one. */
+async function renameOutput(uri: string, name: string, mimeType: string): Promise<LocalFile> {
+  const destination = new File(Paths.cache, name);
+  await new File(uri).move(destination, { overwrite: true });
+  return { uri: destination.uri, name, mimeType };
+}
+
+export const sharingService: SharingService = {
+  shareText: async (message) => {
+    await Share.share({ message });
+  },
+  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+  openUrl: (url) => Linking.openURL(url),
+  openAppSettings: () => Linking.openSettings(),
+  renderPdf: async (html, name) =>
+    renameOutput((await printToFileAsync({ html, ...A4_POINTS })).uri, name, 'application/pdf'),
+  captureView: async (view, name) =>
+    renameOutput(await captureRef(view, { format: 'png' }), name, 'image/png'),
+};

@@ -1,0 +1,6 @@
+import type { SystemClock } from '../services';
+
+export const systemClock: SystemClock = {
+  getWallTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};

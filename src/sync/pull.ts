@@ -1,0 +1,64 @@
+import { pullChanges, type PullResponse } from '@/api/generated';
+import type { Database } from '@/db/database';
+import { refreshProjections } from '@/db/projections';
+import { storeRecords } from '@/db/record-store';
+import { getDeviceState, updateDeviceState } from '@/db/repositories/device-state';
+import { listPendingRecordIds } from '@/db/repositories/outbox';
+import { type Entity, type RecordByEntity, WRITABLE_ENTITIES } from '@/domain/records';
+
+import type { SyncContext } from './context';
+import { applyRetentionBatch } from './retention';
+
+const PULLED_ENTITIES = ['staffMember', 'device', ...WRITABLE_ENTITIES] as const;
+
+/** Skips a record with a pending change: after that push, the server sends whichever version won. */
+function storePulledRecords<E extends Entity>(
+  database: Database,
+  entity: E,
+  records: RecordByEntity[E][],
+): void {
+  if (records.length === 0) return;
+  const pendingIds = listPendingRecordIds(database, entity);
+  storeRecords(
+    database,
+    entity,
+    records.filter((record) => !pendingIds.has(record.id)),
+  );
+}
+
+/** Stores a page and its cursor atomically. Returns the ids of the images that retention has expired. */
+function applyPage(
+  database: Database,
+  { changes, cursor, remainingCount, serverTime }: PullResponse,
+): string[] {
+  return database.transaction(() => {
+    for (const entity of PULLED_ENTITIES) storePulledRecords(database, entity, changes[entity]);
+    const expiredImageIds = changes.retentionBatch.flatMap((batch) => applyRetentionBatch(database, batch));
+    const isRestoring = remainingCount > 0 && getDeviceState(database).isRestoring;
+    if (!isRestoring) refreshProjections(database);
+    updateDeviceState(database, { pullCursor: cursor, isRestoring, lastSyncAt: serverTime });
+    return expiredImageIds;
+  });
+}
+
+export async function pullRemoteChanges(context: SyncContext): Promise<void> {
+  const { database, client, clock, stores, services } = context;
+  let pulledCount = 0;
+  let remainingCount: number;
+  do {
+    const { pullCursor, isRestoring } = getDeviceState(database);
+    const { data: page } = await pullChanges({ client, query: { since: pullCursor } });
+    clock.setServerTime(page.serverTime);
+    const expiredImageIds = applyPage(database, page);
+
+    const pageRecordCount = Object.values(page.changes).flat().length;
+    pulledCount += pageRecordCount;
+    remainingCount = page.remainingCount;
+    stores.connection.setState({
+      pullProgress: remainingCount === 0 ? 1 : pulledCount / (pulledCount + remainingCount),
+    });
+    stores.device.setState({ lastSyncAt: page.serverTime });
+    if (pageRecordCount > 0 || isRestoring) context.publishChanges();
+    await Promise.all(expiredImageIds.map((imageId) => services.files.deleteImage(imageId)));
+  } while (remainingCount > 0);
+}
