@@ -1,0 +1,7 @@
+import type { SecretStore } from '@/platform/services';
+
+export const browserSecretStore: SecretStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};

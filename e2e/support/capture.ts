@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from './accessibility';
+import type { App } from './app';
+
+const VIEWPORTS = {
+  small: { width: 360, height: 640 },
+  large: { width: 430, height: 932 },
+  tablet: { width: 820, height: 1180 },
+};
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+
+/** SCREENSHOT_VARIANTS narrows a run, for example to "small-light,large-dark". */
+const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',');
+
+/** Waits until no element has moved or changed colour for several frames. */
+function waitForStableLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    let previousHtml = '';
+    for (let stableFrameCount = 0; stableFrameCount < 6;) {
+      await new Promise(requestAnimationFrame);
+      const html = document.body.innerHTML;
+      stableFrameCount = html === previousHtml ? stableFrameCount + 1 : 0;
+      previousHtml = html;
+    }
+  });
+}
+
+/** Saves the current screen as `screenshots/<size>-<scheme>/<name>.png`, and checks its accessibility. */
+export async function captureScreen({ page }: App, name: string): Promise<void> {
+  const originalViewport = page.viewportSize() ?? VIEWPORTS.large;
+  for (const colorScheme of COLOR_SCHEMES) {
+    const sizes = Object.entries(VIEWPORTS).filter(
+      ([size]) => selectedVariants?.includes(`${size}-${colorScheme}`) ?? true,
+    );
+    await page.emulateMedia({ colorScheme });
+    for (const [size, viewport] of sizes) {
+      await page.setViewportSize(viewport);
+      await waitForStableLayout(page);
+      await page.screenshot({ path: `screenshots/${size}-${colorScheme}/${name}.png` });
+    }
+    if (sizes.length > 0) await expectAccessible(page);
+  }
+  await page.setViewportSize(originalViewport);
+  await waitForStableLayout(page);
+}

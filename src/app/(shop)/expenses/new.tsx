@@ -1,0 +1,1 @@
+export { AddExpenseScreen as default } from '@/components/expenses/add-expense-screen';

@@ -1,0 +1,1 @@
+export { ResetPinScreen as default } from '@/components/auth/reset-pin-screen';

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormDateField, FormTextField } from '@/components/forms/form-fields';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { useShop } from '@/hooks/use-shop';
+
+import type { ExpenseValues } from './expense-schema';
+
+interface ExpenseDetailsSheetProps {
+  control: Control<ExpenseValues>;
+  onSave: () => void;
+  onClose: () => void;
+}
+
+export function ExpenseDetailsSheet({ control, onSave, onClose }: ExpenseDetailsSheetProps): ReactNode {
+  const { t } = useTranslation(['expenses', 'common']);
+  const { isOwner, today } = useShop();
+  const isOnCredit = useWatch({ control, name: 'method' }) === 'credit';
+  return (
+    <Sheet title={t(isOnCredit ? 'creditDetails' : 'details')} onClose={onClose}>
+      {isOnCredit && (
+        <FormTextField control={control} name="supplierName" label={t('supplier')} autoCapitalize="words" />
+      )}
+      {isOnCredit && <FormDateField control={control} name="dueDate" label={t('dueDate')} />}
+      <FormTextField control={control} name="note" label={t('common:fields.note')} isOptional />
+      <FormTextField control={control} name="reference" label={t('common:fields.reference')} isOptional />
+      {isOwner && (
+        <FormDateField
+          control={control}
+          name="date"
+          label={t('common:fields.date')}
+          placeholder={t('common:dates.today')}
+          maximumDate={today}
+        />
+      )}
+      <Button size="large" label={t('save')} onPress={onSave} />
+    </Sheet>
+  );
+}

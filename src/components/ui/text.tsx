@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the remaining width of a row. */
+  grow?: boolean;
+}
+
+const TIBETAN_SCRIPT_PATTERN = /[\u0F00-\u0FFF]/;
+/** Dzongkha stacks letters above and below the line, which Inter's line heights would clip. */
+const TIBETAN_LINE_HEIGHT_RATIO = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  grow,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const hasTibetanScript = typeof props.children === 'string' && TIBETAN_SCRIPT_PATTERN.test(props.children);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        hasTibetanScript && {
+          lineHeight: TYPOGRAPHY[variant].fontSize * TIBETAN_LINE_HEIGHT_RATIO,
+          letterSpacing: 0,
+        },
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPOGRAPHY, grow: { flex: 1 } });
