@@ -1,7 +1,7 @@
 import { readLatestCode } from '@dev/mailbox';
 
 import { SetupPage } from './pages/setup-page';
-import { apiUrl, expect, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test(
   'a new owner sets up a shop and sees the empty dashboard',
@@ -37,7 +37,7 @@ test('a wrong password is refused with a message', async ({ app, page, shop }) =
 });
 
 test('an unreachable server is reported at sign-in', async ({ app, page, shop }) => {
-  await page.route(`${apiUrl}/**`, (route) => route.abort());
+  await page.route('**/auth/login', (route) => route.abort());
   await page.goto('/sign-in');
   await app.submitPassword(shop);
 
