@@ -123,9 +123,13 @@ export const BRAND_GRADIENT = ['#1F54C8', '#0F2A6B'] as const;
 export type Tone = 'accent' | 'positive' | 'warning' | 'negative' | 'neutral';
 export type ColorName = keyof typeof LIGHT_COLORS | 'accent' | 'accentTint' | 'accentFill';
 
+/** Series colours after the first, which is the accent. The last one suits a remainder such as "Other". */
+const CHART_COLORS = ['#F59E0B', '#22C55E', '#EC4899', '#06B6D4', '#94A3B8'];
+
 export interface Theme {
   scheme: ColorScheme;
   colors: Record<ColorName, string>;
+  chartColors: string[];
   gradients: Record<'button' | 'hero', [string, string]>;
 }
 
@@ -138,6 +142,7 @@ export function createTheme(scheme: ColorScheme, accentName: AccentName): Theme 
       ...accent[scheme],
       accentFill: accent.fill,
     },
+    chartColors: [accent[scheme].accent, ...CHART_COLORS],
     gradients: { button: [accent.fill, accent.shade], hero: [accent.fill, accent.deep] },
   };
 }
