@@ -1,0 +1,1 @@
+export { AddSaleScreen as default } from '@/components/sales/add-sale-screen';
