@@ -1,0 +1,40 @@
+import { isIncomingBankPayment } from '@/domain/bank-payments';
+import { assertOwner } from '@/domain/permissions';
+import type { BankConfirmation } from '@/domain/records';
+
+import type { ReadContext, WriteContext } from '../context';
+import { findRecord } from '../record-store';
+import { saveRecord } from '../save-record';
+import { addAuditEntry } from './audit-entries';
+import { findEntry } from './entries';
+
+export interface BankStatus {
+  confirmation: BankConfirmation | null;
+}
+
+/** Returns null unless the entry is incoming bank money that the actor may see. */
+export function findBankStatus(context: ReadContext, transactionId: string): BankStatus | null {
+  const entry = findEntry(context, transactionId);
+  if (entry === null || !isIncomingBankPayment(entry)) return null;
+  return {
+    confirmation: entry.isBankConfirmed ? findRecord(context.database, 'bankConfirmation', entry.id) : null,
+  };
+}
+
+/** Records the owner's own tick or its removal, in place of whatever a statement had matched. */
+export function setManualConfirmation(
+  context: WriteContext,
+  transactionId: string,
+  confirmed: boolean,
+): void {
+  assertOwner(context.actor);
+  saveRecord(context, 'bankConfirmation', {
+    id: transactionId,
+    confirmed,
+    source: 'manual',
+    creditKey: null,
+    creditDate: null,
+    confirmedBy: context.actor.id,
+  });
+  addAuditEntry(context, confirmed ? 'bank.confirmed' : 'bank.unconfirmed', transactionId);
+}
