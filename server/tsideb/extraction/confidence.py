@@ -6,7 +6,7 @@ from typing import Generic, TypeVar
 
 import numpy as np
 
-from tsideb.extraction.text_boxes import TextBox
+from tsideb.extraction.text_boxes import TextBox, get_lowest_score
 
 Value = TypeVar("Value", int, str)
 
@@ -49,7 +49,7 @@ def compute_confidence(ranked_candidates: list[Candidate[Value]]) -> float:
     """Return the confidence of the first candidate, from its weakest character, evidence and best rival."""
     winner, *rivals = ranked_candidates
     character_confidence = float(
-        np.interp(_get_lowest_score(winner.box), CHARACTER_SCORES, CHARACTER_CONFIDENCES)
+        np.interp(get_lowest_score(winner.box), CHARACTER_SCORES, CHARACTER_CONFIDENCES)
     )
     if winner.is_corroborated:
         character_confidence = add_evidence(character_confidence, 0.7)
@@ -58,8 +58,3 @@ def compute_confidence(ranked_candidates: list[Candidate[Value]]) -> float:
     return round(
         min(character_confidence, add_evidence(winner.evidence, winner.evidence**2)) * rival_factor, 2
     )
-
-
-def _get_lowest_score(box: TextBox) -> float:
-    pairs = zip(box.text, box.scores, strict=True)
-    return min((score for character, score in pairs if character.isalnum()), default=0)

@@ -2,7 +2,7 @@
 
 import cmath
 import math
-from statistics import fmean, median
+from statistics import median
 
 import cv2
 import numpy as np
@@ -23,6 +23,8 @@ MIN_LINE_HEIGHT = 14
 TARGET_LINE_HEIGHT = 22
 ZOOM_MARGIN_LINE_COUNT = 3
 ORIENTATION_SAMPLE_COUNT = 7
+ORIENTATION_CROP_WIDTH = 192
+DECISIVE_LEGIBILITY = 7
 MIN_DIRECTIONAL_ASPECT_RATIO = 2
 
 
@@ -86,14 +88,20 @@ def _order_corners(line: Corners, angle: float) -> Corners:
 
 
 def _is_page_upside_down(pixels: MatLike, lines: list[Corners]) -> bool:
-    """Let the longest lines vote; where they disagree, compare recognition scores both ways up."""
+    """Classify the longest lines; unless all are upright, compare recognition scores both ways up."""
     longest_lines = sorted(lines, key=measure_line, reverse=True)[:ORIENTATION_SAMPLE_COUNT]
-    crops = [crop_line(pixels, line, CropStyle())[:, :192] for line in longest_lines]
-    vote_share = fmean(is_upside_down(crop) for crop in crops)
-    if len(crops) == ORIENTATION_SAMPLE_COUNT and not 0.2 < vote_share < 0.8:
-        return vote_share > 0.5
-    return _sum_scores([cv2.rotate(crop, cv2.ROTATE_180) for crop in crops[:3]]) > _sum_scores(crops[:3])
+    crops = [crop_line(pixels, line, CropStyle())[:, :ORIENTATION_CROP_WIDTH] for line in longest_lines]
+    votes = {is_upside_down(crop) for crop in crops}
+    if len(crops) == ORIENTATION_SAMPLE_COUNT and votes == {False}:
+        return False
+    advantage = 0.0
+    for crop in crops:
+        advantage += _measure_legibility(cv2.rotate(crop, cv2.ROTATE_180)) - _measure_legibility(crop)
+        if abs(advantage) > DECISIVE_LEGIBILITY:
+            break
+    return advantage > 0
 
 
-def _sum_scores(crops: list[MatLike]) -> float:
-    return sum(score**4 for crop in crops for score in recognize_line(crop).scores)
+def _measure_legibility(crop: MatLike) -> float:
+    """Return roughly the number of characters that are recognised with certainty."""
+    return sum(score**8 for score in recognize_line(crop).scores)

@@ -13,6 +13,8 @@ MAX_FIRST_VALUE_GAP = 2.2
 MAX_NEXT_VALUE_GAP = 1.2
 MAX_INDENT = 2.5
 
+MAX_INITIALS_LENGTH = 3
+
 
 @dataclass(eq=False)
 class Entry:
@@ -56,7 +58,7 @@ def _find_enclosing_note(segment: Segment, entry_by_box: dict[TextBox, Entry]) -
 
 def _find_entry_beside(box: TextBox, labels: dict[TextBox, Entry]) -> Entry | None:
     def measure_distance(label: TextBox) -> tuple[bool, float]:
-        # A label in the same row wins over one that is nearer but in another row.
+        # Vertical distance weighs more, so that a label in the same row wins over a nearer one in another.
         return label.region is not box.region, abs(label.center_y - box.center_y) + (
             box.left - label.left
         ) / 10
@@ -83,12 +85,21 @@ def _find_entry_above(box: TextBox, entry_by_box: dict[TextBox, Entry]) -> Entry
         for other in reversed(entry_by_box)
         if box.center_y - other.center_y > box.height / 2 and measure_indent(other) < MAX_INDENT * box.height
     ]
-    if not boxes_above:
+    if not boxes_above or _follows_unknown_label(box, entry_by_box):
         return None
     nearest = min(boxes_above, key=lambda other: measure_gap(other) + 2 * measure_indent(other))
     entry = entry_by_box[nearest]
+    if nearest == entry.label and entry.values and entry.values[0].left > box.right:
+        # In a table, text in the column of labels is an unknown label.
+        return None
     max_gap = MAX_FIRST_VALUE_GAP if nearest == entry.label else MAX_NEXT_VALUE_GAP
     return entry if entry.label and measure_gap(nearest) < max_gap * max(box.height, nearest.height) else None
+
+
+def _follows_unknown_label(box: TextBox, entry_by_box: dict[TextBox, Entry]) -> bool:
+    previous = next(reversed(entry_by_box))
+    is_beside = abs(previous.center_y - box.center_y) < box.height / 2
+    return is_beside and entry_by_box[previous].role is None and len(previous.text) > MAX_INITIALS_LENGTH
 
 
 def _resolve_party_details(entries: list[Entry]) -> None:

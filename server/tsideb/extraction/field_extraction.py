@@ -3,20 +3,22 @@
 from dataclasses import dataclass
 from datetime import date
 
-from tsideb.extraction.confidence import Candidate
+from tsideb.extraction.confidence import Candidate, compute_confidence
 from tsideb.extraction.entries import Entry, find_entries
 from tsideb.extraction.fields.bill_total import find_bill_total
-from tsideb.extraction.fields.classification import classify_receipt, find_payment_state
+from tsideb.extraction.fields.classification import classify_receipt, find_bill_state, find_payment_state
 from tsideb.extraction.fields.dates import find_date
-from tsideb.extraction.fields.parties import find_party_name, find_payee_account_ending
+from tsideb.extraction.fields.parties import find_heading_name, find_party_name, find_payee_account_ending
 from tsideb.extraction.fields.references import find_bill_numbers, find_screen_references
 from tsideb.extraction.fields.screen_amount import find_screen_amount
 from tsideb.extraction.fields.times import find_time
 from tsideb.extraction.layout import Page
 from tsideb.extraction.schemas import PaymentState, ReceiptKind
 from tsideb.extraction.system_text import remove_system_text
-from tsideb.extraction.text_boxes import TextRegion
+from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, has_keyword
+
+CERTAIN_CONFIDENCE = 0.7
 
 TextCandidates = dict[str, list[Candidate[str]]]
 """Keyed by the field names of ExtractedFields."""
@@ -29,10 +31,17 @@ class FieldCandidates:
     amounts: list[Candidate[int]]
     texts: TextCandidates
 
-    def list_regions(self) -> list[TextRegion]:
-        """Return the regions of each field's winner and best rival."""
-        text_boxes = [candidate.box for ranking in self.texts.values() for candidate in ranking[:2]]
-        return [box.region for box in text_boxes + [candidate.box for candidate in self.amounts[:2]]]
+    def is_certain_bill(self) -> bool:
+        dates = self.texts["date"]
+        if self.kind != "paper" or not self.amounts or not dates:
+            return False
+        return min(compute_confidence(self.amounts), compute_confidence(dates)) >= CERTAIN_CONFIDENCE
+
+    def list_unconfirmed_boxes(self) -> list[TextBox]:
+        """Return the box of each field's winner, unless other text corroborates it."""
+        text_winners = [ranking[0] for ranking in self.texts.values() if ranking]
+        winners: list[Candidate[int] | Candidate[str]] = [*self.amounts[:1], *text_winners]
+        return [winner.box for winner in winners if not winner.is_corroborated]
 
 
 def extract_fields(page: Page, today: date) -> FieldCandidates:
@@ -44,22 +53,23 @@ def extract_fields(page: Page, today: date) -> FieldCandidates:
 def _extract_bill_fields(page: Page, today: date) -> FieldCandidates:
     entries = find_entries(page)
     texts = _find_timestamp(entries, today) | {"reference": find_bill_numbers(entries)[:1]}
-    return FieldCandidates("paper", None, find_bill_total(page), texts)
+    return FieldCandidates("paper", find_bill_state(page), find_bill_total(page), texts)
 
 
 def _extract_screen_fields(page: Page, today: date) -> FieldCandidates:
     page = Page([[box for box in row if not has_keyword(box.text, KEYWORDS["aside"])] for row in page.rows])
     entries = find_entries(page)
-    references = find_screen_references(entries)
-    texts = _find_timestamp(entries, today) | {
+    timestamp = _find_timestamp(entries, today)
+    references = find_screen_references(entries, [candidate.value for candidate in timestamp["date"]])
+    texts = timestamp | {
         "reference": references[:1],
         "secondary_reference": references[1:2],
         "sender": find_party_name(entries, "payer"),
         "payee_account_ending": find_payee_account_ending(entries),
-        "payee_name": find_party_name(entries, "payee"),
+        "payee_name": find_party_name(entries, "payee") or find_heading_name(entries),
     }
     amounts = find_screen_amount(entries, page.line_height)
-    return FieldCandidates("screenshot", find_payment_state(page, entries), amounts, texts)
+    return FieldCandidates("screenshot", find_payment_state(entries), amounts, texts)
 
 
 def _find_timestamp(entries: list[Entry], today: date) -> TextCandidates:

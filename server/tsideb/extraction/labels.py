@@ -6,11 +6,14 @@ from dataclasses import dataclass, replace
 from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import Role, match_label, normalize_phrase
 
-WORD_PATTERN = re.compile(r"[A-Za-z]+?(?=X{3})|[A-Za-z]+(?:[01](?![\d.,])[A-Za-z]*)*|#|\d+")
+WORD_PATTERN = re.compile(
+    r"[A-Z][a-z]+(?=[A-Z]{3})|[A-Za-z]+?(?=X{3})|[A-Za-z]+(?:[01](?![\d.,])[A-Za-z]*)*|#|\d+"
+)
 SEPARATOR_PATTERN = re.compile(r"[\s:;.,#)=|-]*")
 VALUE_START_PATTERN = re.compile(r"[\s.)]*(?:[:#]|[\s-]*(?:[A-Z]*\d|[X*₹]{2}|₹|(?:nu|rs|btn|inr)\b))", re.I)
 CURRENCY_WORDS = ("nu", "rs", "btn", "inr")
-PREPOSITIONS = ("to", "from", "by")
+LABEL_ENDINGS = ("to", "from", "by", "name", "remarks", "purpose", "narration")
+"""Words that end a label whatever follows them."""
 MAX_LABEL_WORD_COUNT = 5
 MAX_WRAP_DISTANCE = 1.45
 """The distance between the centres of a label's two lines, in line heights."""
@@ -94,7 +97,7 @@ def _match_label_at(text: str, words: list[re.Match[str]], is_mid_line: bool) ->
 
 def _is_label_position(last_word: str, rest: str, is_mid_line: bool, is_exact: bool) -> bool:
     """Tell a label from the same word inside a name or a sentence, such as "Time Out Cafe"."""
-    if is_exact and last_word.lower() in PREPOSITIONS:
+    if is_exact and last_word.lower() in LABEL_ENDINGS:
         return True
     if SEPARATOR_PATTERN.fullmatch(rest):
         return not is_mid_line or (is_exact and (":" in rest or last_word.lower() in ("id", "no")))

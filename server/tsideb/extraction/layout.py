@@ -32,9 +32,19 @@ class Page:
 
 
 def analyze_layout(regions: list[TextRegion]) -> Page:
-    """Remove icons, undo rotation and perspective tilt, and group the text into rows."""
-    text_regions = [region for region in regions if not _is_icon(region)]
-    return Page(_group_rows(_straighten_regions(text_regions)) if text_regions else [])
+    """Lay out the regions that hold text rather than an icon."""
+    return Page(group_rows([region for region in regions if not _is_icon(region)]))
+
+
+def group_rows(regions: list[TextRegion]) -> list[Row]:
+    """Undo rotation and perspective tilt, and group the regions into rows."""
+    rows: list[Row] = []
+    for box in sorted(_straighten_regions(regions) if regions else [], key=lambda box: box.center_y):
+        if rows and _fits_row(box, rows[-1]):
+            rows[-1].append(box)
+        else:
+            rows.append([box])
+    return [sorted(row, key=lambda box: box.left) for row in rows]
 
 
 def join_text(boxes: list[TextBox]) -> str:
@@ -65,16 +75,6 @@ def _straighten_regions(regions: list[TextRegion]) -> list[TextBox]:
         TextBox(region.reading.text, region.reading.scores, x - width / 2, x + width / 2, y, height, region)
         for region, x, y, width, height in zip(regions, centers.real, center_ys, widths, heights, strict=True)
     ]
-
-
-def _group_rows(boxes: list[TextBox]) -> list[Row]:
-    rows: list[Row] = []
-    for box in sorted(boxes, key=lambda box: box.center_y):
-        if rows and _fits_row(box, rows[-1]):
-            rows[-1].append(box)
-        else:
-            rows.append([box])
-    return [sorted(row, key=lambda box: box.left) for row in rows]
 
 
 def _fits_row(box: TextBox, row: Row) -> bool:

@@ -10,7 +10,7 @@ from tsideb.extraction.image_loading import load_image
 from tsideb.extraction.layout import analyze_layout
 from tsideb.extraction.ocr_engine import LINE_HEIGHT, detect_lines, is_upside_down, recognize_line
 from tsideb.extraction.preprocessing import preprocess_image
-from tsideb.extraction.recognition import recognize_text, reread_doubtful_regions
+from tsideb.extraction.recognition import read_deferred_regions, recognize_text, reread_doubtful_regions
 from tsideb.extraction.results import build_extraction
 from tsideb.extraction.schemas import Extraction
 
@@ -29,8 +29,12 @@ def extract_receipt(data: bytes) -> Extraction:
     today = datetime.now(UTC).date()
     pixels = preprocess_image(load_image(data))
     regions = recognize_text(pixels)
-    first_candidates = extract_fields(analyze_layout(regions), today)
-    regions = reread_doubtful_regions(pixels, regions, first_candidates.list_regions())
+    candidates = extract_fields(analyze_layout(regions), today)
+    # With total and date certain, a bill lacks only its number and time, which are printed near the date.
+    date_region = candidates.texts["date"][0].box.region if candidates.is_certain_bill() else None
+    regions = read_deferred_regions(pixels, regions, near=date_region)
+    candidates = extract_fields(analyze_layout(regions), today)
+    regions = reread_doubtful_regions(pixels, regions, candidates.list_unconfirmed_boxes())
     candidates = extract_fields(analyze_layout(regions), today)
     height, width = pixels.shape
     return build_extraction(candidates, (width, height))

@@ -1,106 +1,110 @@
-"""Reads every detected line once, and doubtful lines again."""
+"""Reads the detected lines: those that matter once, and doubtful ones again."""
 
-import re
-import unicodedata
-from collections.abc import Sequence
 from dataclasses import replace
-from statistics import fmean
+from statistics import median
 
 import numpy as np
 from cv2.typing import MatLike
-from rapidfuzz.distance import Levenshtein
 
 from tsideb.extraction.detection import detect_text
-from tsideb.extraction.ocr_engine import Corners, recognize_line
-from tsideb.extraction.preprocessing import CropStyle, crop_line, measure_line
-from tsideb.extraction.text_boxes import Reading, TextRegion
+from tsideb.extraction.layout import group_rows
+from tsideb.extraction.ocr_engine import LINE_HEIGHT, recognize_line
+from tsideb.extraction.preprocessing import CropStyle, crop_line
+from tsideb.extraction.readings import merge_readings, normalize_reading
+from tsideb.extraction.text_boxes import Reading, TextBox, TextRegion, get_lowest_score
 
+UNREAD = Reading("", ())
 MAX_LINE_COUNT = 300
-# Budgets are sums of aspect ratios, to which recognition time is proportional.
-FIRST_READ_BUDGET = 130
-SECOND_READ_BUDGET = 45
-MIN_WIDTH_SCALE = 0.75
-CERTAIN_SCORE = 0.98
+# A cost is a sum of aspect ratios, to which recognition time is proportional.
+DENSE_PAGE_COST = 125
+SECOND_READ_COST = 30
+MIN_DEFERRED_ASPECT_RATIO = 6
+NEIGHBOURHOOD_LINE_COUNT = 3
+CHARACTER_WIDTH = 15
+"""Pixels of the crop. The model drops characters that are narrower."""
+WIDTH_SCALE_RANGE = (0.6, 1.2)
+MIN_FONT_SAMPLE_LENGTH = 8
+CERTAIN_SCORE = 0.97
 DOUBTFUL_SCORE = 0.8
 SECOND_READ_STYLES = (
     CropStyle(width_scale=1.35, margin_x=0.3, margin_y=0.1),
     CropStyle(width_scale=1.2, margin_x=0.2, margin_y=0.02, blur_sigma=1.2),
 )
-ASCII_EQUIVALENTS = str.maketrans("•●∙・\u00d7\u2013\u2014\u2212\u2018\u2019…", "****X---''.")
 
 
 def recognize_text(pixels: MatLike) -> list[TextRegion]:
-    """Read each line once. The lines of a dense page are narrowed, which saves time."""
-    lines = sorted(detect_text(pixels), key=lambda line: -measure_line(line)[1])[:MAX_LINE_COUNT]
-    total_cost = sum(map(_get_aspect_ratio, lines))
-    style = CropStyle(
-        width_scale=max(FIRST_READ_BUDGET / max(total_cost, FIRST_READ_BUDGET), MIN_WIDTH_SCALE)
-    )
-    return [TextRegion(tuple(map(tuple, line.tolist())), _read_line(pixels, line, style)) for line in lines]
+    """Detect and read the lines.
+
+    On a dense page, a long line that is alone in its row stays UNREAD. It is usually an address, an item's
+    description or a greeting; read_deferred_regions reads it on demand.
+    """
+    regions = [TextRegion(tuple(map(tuple, line.tolist())), UNREAD) for line in detect_text(pixels)]
+    regions = sorted(regions, key=lambda region: -region.height)[:MAX_LINE_COUNT]
+    selected = set(regions)
+    if _is_dense(regions):
+        lone_regions = [row[0].region for row in group_rows(regions) if len(row) == 1]
+        selected -= {region for region in lone_regions if region.aspect_ratio > MIN_DEFERRED_ASPECT_RATIO}
+    return _read_regions(pixels, regions, selected)
+
+
+def read_deferred_regions(
+    pixels: MatLike, regions: list[TextRegion], near: TextRegion | None
+) -> list[TextRegion]:
+    """Read the UNREAD regions in the rows around `near`, or all of them if it is None."""
+    rows = [[box.region for box in row] for row in group_rows(regions)]
+    if near:
+        index = next(index for index, row in enumerate(rows) if near in row)
+        rows = rows[max(index - NEIGHBOURHOOD_LINE_COUNT, 0) : index + NEIGHBOURHOOD_LINE_COUNT + 1]
+    selected = {region for row in rows for region in row if region.reading is UNREAD}
+    return _read_regions(pixels, regions, selected)
 
 
 def reread_doubtful_regions(
-    pixels: MatLike, regions: list[TextRegion], field_regions: list[TextRegion]
+    pixels: MatLike, regions: list[TextRegion], field_boxes: list[TextBox]
 ) -> list[TextRegion]:
-    """Read again the `field_regions` that are not certain, then other doubtful regions within the budget."""
-    selected = {region for region in field_regions if get_lowest_score(region.reading) < CERTAIN_SCORE}
-    first_read_cost = sum(_get_aspect_ratio(np.array(region.corners)) for region in regions)
-    budget = min(SECOND_READ_BUDGET, SECOND_READ_BUDGET + FIRST_READ_BUDGET - first_read_cost)
+    """Read again the `field_boxes` that are not certain and, unless the page is dense, its worst lines."""
+    selected = {box.region for box in field_boxes if get_lowest_score(box) < CERTAIN_SCORE}
+    remaining_cost: float = 0 if _is_dense(regions) else SECOND_READ_COST
     for region in sorted(regions, key=lambda region: get_lowest_score(region.reading)):
-        cost = _get_aspect_ratio(np.array(region.corners))
-        if get_lowest_score(region.reading) < DOUBTFUL_SCORE and cost <= budget:
+        is_doubtful = len(region.reading.text) > 1 and get_lowest_score(region.reading) < DOUBTFUL_SCORE
+        if is_doubtful and region.aspect_ratio <= remaining_cost:
             selected.add(region)
-            budget -= cost
+            remaining_cost -= region.aspect_ratio
     return [_reread_region(pixels, region) if region in selected else region for region in regions]
 
 
-def get_lowest_score(reading: Reading) -> float:
-    """Return the lowest score of a letter or digit."""
-    pairs = zip(reading.text, reading.scores, strict=True)
-    return min((score for character, score in pairs if character.isalnum()), default=1)
+def _is_dense(regions: list[TextRegion]) -> bool:
+    return sum(region.aspect_ratio for region in regions) > DENSE_PAGE_COST
 
 
-def merge_readings(readings: Sequence[Reading]) -> Reading:
-    """Return the reading that the others support best, with each score averaged over all readings."""
-    merged_readings = []
-    for reading in readings:
-        aligned_scores = [_align_scores(reading, other) for other in readings]
-        merged_readings.append(Reading(reading.text, tuple(map(fmean, zip(*aligned_scores, strict=True)))))
-    return max(merged_readings, key=lambda reading: sum(score - 0.4 for score in reading.scores))
+def _read_regions(pixels: MatLike, regions: list[TextRegion], selected: set[TextRegion]) -> list[TextRegion]:
+    is_dense = _is_dense(regions)
+    regions = list(regions)
+    for index, region in enumerate(regions):
+        if region in selected:
+            style = CropStyle(width_scale=_choose_width_scale(regions) if is_dense else 1)
+            regions[index] = replace(region, reading=_read_line(pixels, region, style))
+    return regions
 
 
-def normalize_reading(reading: Reading) -> Reading:
-    """Map the text to ASCII and the rupee sign, character for character."""
-    text = reading.text.translate(ASCII_EQUIVALENTS)
-    text = "".join(unicodedata.normalize("NFKD", character)[0] for character in text)
-    # The model often reads the rupee sign as a similar kana, ideograph or currency sign.
-    text = re.sub(r"(?<!\S)(?:[^\W\x00-\x7f]|[¥€£])(?= ?\d)", "₹", text)
-    return replace(reading, text=re.sub(r"[^ -~₹]", " ", text))
-
-
-def _read_line(pixels: MatLike, corners: Corners, style: CropStyle) -> Reading:
-    return normalize_reading(recognize_line(crop_line(pixels, corners, style)))
+def _choose_width_scale(regions: list[TextRegion]) -> float:
+    """Return the scale that narrows the font of the lines read so far to CHARACTER_WIDTH."""
+    scales = [
+        CHARACTER_WIDTH * len(region.reading.text) / (LINE_HEIGHT * region.aspect_ratio)
+        for region in regions
+        if len(region.reading.text) >= MIN_FONT_SAMPLE_LENGTH
+    ]
+    return float(np.clip(round(median(scales or [1]), 1), *WIDTH_SCALE_RANGE))
 
 
 def _reread_region(pixels: MatLike, region: TextRegion) -> TextRegion:
-    readings = [_read_line(pixels, np.array(region.corners), style) for style in SECOND_READ_STYLES]
-    return replace(region, reading=merge_readings([region.reading, *readings]))
+    readings = [region.reading]
+    for style in SECOND_READ_STYLES:
+        readings.append(_read_line(pixels, region, style))
+        if readings[-1].text.replace(" ", "") == region.reading.text.replace(" ", ""):
+            break
+    return replace(region, reading=merge_readings(readings))
 
 
-def _align_scores(reading: Reading, other: Reading) -> list[float]:
-    """Return the score that `other` gives each character of `reading`, 0 where they differ."""
-    scores = [0.0] * len(reading.text)
-    opcodes = Levenshtein.opcodes(reading.text.lower(), other.text.lower())
-    for opcode in opcodes:
-        if opcode.tag == "equal":
-            scores[opcode.src_start : opcode.src_end] = other.scores[opcode.dest_start : opcode.dest_end]
-    for opcode in opcodes:
-        # A digit that only `other` saw casts doubt on its neighbour.
-        if scores and opcode.tag == "insert" and other.text[opcode.dest_start : opcode.dest_end].isdigit():
-            scores[min(opcode.src_start, len(scores) - 1)] = 1 - other.scores[opcode.dest_start]
-    return scores
-
-
-def _get_aspect_ratio(corners: Corners) -> float:
-    width, height = measure_line(corners)
-    return width / height
+def _read_line(pixels: MatLike, region: TextRegion, style: CropStyle) -> Reading:
+    return normalize_reading(recognize_line(crop_line(pixels, np.array(region.corners), style)))

@@ -4,16 +4,14 @@ import re
 from itertools import pairwise
 
 from tsideb.extraction.layout import Page, Row, join_text
+from tsideb.extraction.vocabulary import KEYWORDS, has_keyword
 
-CLOCK_PATTERN = re.compile(r"\d:\d\d")
-INDICATOR_PATTERN = re.compile(r"\d ?%|\b[345]G\b|LTE|[KM]B/s", re.IGNORECASE)
-CONTENT_PATTERN = re.compile(
-    r"[A-Za-z][a-z]{3}|\d[/.-]\d+[/.-]\d|\d [A-Za-z]{3},? ?'?\d\d|[a-z]{2} \d+, ?\d{4}"
-)
+STATUS_BAR_PATTERN = re.compile(r"\d:\d\d|\d ?%|\b[345]G\b|LTE|[KM]B/s", re.IGNORECASE)
+DATE_PATTERN = re.compile(r"\d[/.-]\d+[/.-]\d|20\d\d|\d [JFMASOND][a-z]{2}|[JFMASOND][a-z]{2} \d|Time|Today")
 NOTIFICATION_HEADER_PATTERN = re.compile(r"(?<!pay )(?:\bnow|\b\d+ ?m(?:ins?)? ago)\W*$", re.IGNORECASE)
 STATUS_BAR_ROW_COUNT = 2
 MAX_NOTIFICATION_ROW_COUNT = 3
-MAX_NOTIFICATION_LINE_PITCH = 2.2
+MAX_NOTIFICATION_LINE_PITCH = 1.5
 """Line heights."""
 
 
@@ -27,20 +25,21 @@ def remove_system_text(page: Page) -> Page:
 
 
 def _is_status_bar(text: str) -> bool:
-    if INDICATOR_PATTERN.search(text):
-        return not NOTIFICATION_HEADER_PATTERN.search(text)
-    return bool(CLOCK_PATTERN.search(text)) and not CONTENT_PATTERN.search(text)
+    is_content = DATE_PATTERN.search(text) or has_keyword(text, KEYWORDS["screen"])
+    return bool(STATUS_BAR_PATTERN.search(text)) and not is_content
 
 
 def _count_notification_rows(rows: list[Row]) -> int:
+    """A notification is a header such as "Messages · now", a line of text, and lines that continue it."""
     if not rows or not any(NOTIFICATION_HEADER_PATTERN.search(box.text) for box in rows[0]):
         return 0
-    row_count = 1
-    for previous_row, row in pairwise(rows[:MAX_NOTIFICATION_ROW_COUNT]):
+    row_count = 2
+    for previous_row, row in pairwise(rows[1:MAX_NOTIFICATION_ROW_COUNT]):
         previous, box = previous_row[0], row[0]
         height = max(previous.height, box.height)
         is_aligned = abs(box.left - previous.left) < height and box.height < 1.5 * previous.height
-        if not is_aligned or box.center_y - previous.center_y > MAX_NOTIFICATION_LINE_PITCH * height:
+        is_adjacent = box.center_y - previous.center_y < MAX_NOTIFICATION_LINE_PITCH * height
+        if not (is_aligned and is_adjacent):
             break
         row_count += 1
     return row_count

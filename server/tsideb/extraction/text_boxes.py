@@ -1,5 +1,6 @@
 """Recognised text with its geometry, as the stages pass it on."""
 
+import math
 from dataclasses import dataclass, replace
 
 Point = tuple[float, float]
@@ -17,6 +18,14 @@ class TextRegion:
     corners: tuple[Point, ...]
     """Image pixels, clockwise from the top left corner of the text as it is read."""
     reading: Reading
+
+    @property
+    def height(self) -> float:
+        return max(math.dist(self.corners[0], self.corners[3]), 1)
+
+    @property
+    def aspect_ratio(self) -> float:
+        return math.dist(self.corners[0], self.corners[1]) / self.height
 
 
 @dataclass(frozen=True)
@@ -42,3 +51,9 @@ class TextBox:
         left = self.left + start * character_width
         right = left + len(text) * character_width
         return replace(self, text=text, scores=self.scores[start:end], left=left, right=right)
+
+
+def get_lowest_score(text: Reading | TextBox) -> float:
+    """Return the lowest score of a letter or digit, or 0 if there is none."""
+    pairs = zip(text.text, text.scores, strict=True)
+    return min((score for character, score in pairs if character.isalnum()), default=0)

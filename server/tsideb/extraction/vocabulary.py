@@ -2,7 +2,7 @@
 
 import re
 import tomllib
-from functools import lru_cache
+from functools import cache, lru_cache
 from importlib.resources import files
 from typing import Literal
 
@@ -28,9 +28,8 @@ Role = Literal[
 
 LOOK_ALIKE_LETTERS = str.maketrans("01l", "oii")
 MAX_KEYWORD_WORD_COUNT = 3
-# One wrong character is tolerated in each run of this many.
 LABEL_CHARACTERS_PER_ERROR = 6
-KEYWORD_CHARACTERS_PER_ERROR = 8
+MIN_FUZZY_KEYWORD_LENGTH = 8
 
 
 class LabelGroup(BaseModel):
@@ -66,9 +65,12 @@ ROLE_BY_LABEL = {
 def match_label(text: str) -> tuple[Role, int] | None:
     """Return the role of the label nearest to `text`, and the edit distance."""
     phrase = normalize_phrase(text)
-    max_distance = (len(phrase) + 1) // LABEL_CHARACTERS_PER_ERROR
+    max_distance = min(len(text), len(phrase) + 1) // LABEL_CHARACTERS_PER_ERROR
     match = process.extractOne(
-        phrase, ROLE_BY_LABEL.keys(), scorer=Levenshtein.distance, score_cutoff=max_distance
+        phrase,
+        _list_labels(len(phrase) - max_distance, len(phrase) + max_distance),
+        scorer=Levenshtein.distance,
+        score_cutoff=max_distance,
     )
     return (ROLE_BY_LABEL[match[0]], int(match[1])) if match else None
 
@@ -76,19 +78,31 @@ def match_label(text: str) -> tuple[Role, int] | None:
 def count_keywords(text: str, keywords: tuple[str, ...]) -> int:
     """Return how many of `keywords` occur in `text` as whole words."""
     phrases = _list_phrases(text)
-    return sum(_is_among(normalize_phrase(keyword), phrases) for keyword in keywords)
+    long_phrases = [phrase for phrase in phrases if len(phrase) >= MIN_FUZZY_KEYWORD_LENGTH - 1]
+    return sum(
+        keyword in phrases or _has_near_match(keyword, long_phrases)
+        for keyword in _normalize_keywords(keywords)
+    )
 
 
 def has_keyword(text: str, keywords: tuple[str, ...]) -> bool:
     return count_keywords(text, keywords) > 0
 
 
-def _is_among(keyword: str, phrases: tuple[str, ...]) -> bool:
-    max_distance = min(len(keyword) // KEYWORD_CHARACTERS_PER_ERROR, 1)
-    return (
-        process.extractOne(keyword, phrases, scorer=Levenshtein.distance, score_cutoff=max_distance)
-        is not None
-    )
+def _has_near_match(keyword: str, phrases: list[str]) -> bool:
+    if not phrases or len(keyword) < MIN_FUZZY_KEYWORD_LENGTH:
+        return False
+    return process.extractOne(keyword, phrases, scorer=Levenshtein.distance, score_cutoff=1) is not None
+
+
+@cache
+def _list_labels(min_length: int, max_length: int) -> list[str]:
+    return [label for label in ROLE_BY_LABEL if min_length <= len(label) <= max_length]
+
+
+@cache
+def _normalize_keywords(keywords: tuple[str, ...]) -> set[str]:
+    return set(map(normalize_phrase, keywords))
 
 
 @lru_cache(maxsize=1)

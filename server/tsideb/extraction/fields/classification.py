@@ -3,6 +3,7 @@
 from tsideb.extraction.entries import Entry
 from tsideb.extraction.layout import Page, join_text
 from tsideb.extraction.schemas import PaymentState, ReceiptKind
+from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, count_keywords, has_keyword
 
 # In order of precedence: any sign of failure outweighs a word of success.
@@ -21,16 +22,33 @@ def classify_receipt(page: Page) -> ReceiptKind:
     return "paper" if is_bill else "screenshot"
 
 
-def find_payment_state(page: Page, entries: list[Entry]) -> PaymentState | None:
-    notes = [entry.values[0] for entry in entries if entry.role == "note" and entry.values]
-    fee_labels = [
-        entry.label
-        for entry in entries
-        if entry.role == "other_amount" and entry.label and not entry.is_mid_line
-    ]
-    ignored_regions = {box.region for box in notes + fee_labels}
-    text = join_text([box for box in page.boxes if box.region not in ignored_regions])
-    for group, state in STATE_BY_KEYWORD_GROUP.items():
-        if has_keyword(text, KEYWORDS[group]):
-            return state
-    return None
+def find_payment_state(entries: list[Entry]) -> PaymentState | None:
+    text = join_text([box for entry in entries for box in _list_state_boxes(entry)])
+    return next(
+        (state for group, state in STATE_BY_KEYWORD_GROUP.items() if has_keyword(text, KEYWORDS[group])), None
+    )
+
+
+def find_bill_state(page: Page) -> PaymentState | None:
+    """A bill has no state unless it names a failure, as a card terminal's slip may."""
+    text = join_text(page.boxes)
+    if has_keyword(text, KEYWORDS["bill_failed"]):
+        return "failed"
+    return "pending" if has_keyword(text, KEYWORDS["bill_pending"]) else None
+
+
+def _has_separate_value(entry: Entry) -> bool:
+    """Tell "To: Agro Processing" from the sentence "Payment to Karma processing"."""
+    if entry.label is None or not entry.values or has_keyword(entry.values[0].text, KEYWORDS["failed"]):
+        return False
+    return not entry.is_mid_line and (
+        entry.values[0].region is not entry.label.region or ":" in entry.label.region.reading.text
+    )
+
+
+def _list_state_boxes(entry: Entry) -> list[TextBox]:
+    """Leave out what only resembles a state: "Processing fee", a remark, a shop called "Success Store"."""
+    if entry.label is None or (entry.role == "other_amount" and not entry.is_mid_line):
+        return entry.values
+    is_name = entry.role in ("payer", "payee") and _has_separate_value(entry)
+    return [entry.label, *(entry.values[1:] if entry.role == "note" or is_name else entry.values)]

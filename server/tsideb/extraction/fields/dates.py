@@ -3,6 +3,7 @@
 import calendar
 import re
 from collections.abc import Iterator
+from dataclasses import replace
 from datetime import date, timedelta
 
 from rapidfuzz import process
@@ -11,7 +12,7 @@ from rapidfuzz.distance import Levenshtein
 from tsideb.extraction.confidence import Candidate, add_evidence, rank_candidates
 from tsideb.extraction.entries import Entry
 from tsideb.extraction.fields.digits import repair_digits
-from tsideb.extraction.text_boxes import TextBox
+from tsideb.extraction.text_boxes import TextBox, get_lowest_score
 from tsideb.extraction.vocabulary import normalize_phrase
 
 DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th)?"
@@ -37,6 +38,9 @@ MONTH_BY_NAME = {
 LABEL_EVIDENCE = 0.6
 TIME_EVIDENCE = 0.4
 MIN_COMPLETE_DATE_EVIDENCE = 0.5
+MIN_LEGIBLE_SCORE = 0.6
+ILLEGIBLE_FACTOR = 0.7
+MAX_YEARS_AHEAD = 5
 MIN_YEAR = 2010
 MIN_FUZZY_MONTH_LENGTH = 6
 
@@ -44,14 +48,26 @@ MIN_FUZZY_MONTH_LENGTH = 6
 def find_date(entries: list[Entry], today: date) -> list[Candidate[str]]:
     """Numeric dates are read day first. `today` completes a date that has no year."""
     candidates = []
-    for entry in entries:
-        for box in entry.values[entry.role in ("note", "other_date") :]:
-            for value, date_box, evidence in _parse_dates(box, today):
-                if evidence >= MIN_COMPLETE_DATE_EVIDENCE:
-                    evidence = add_evidence(evidence, LABEL_EVIDENCE * (entry.role == "date"))
-                    evidence = add_evidence(evidence, TIME_EVIDENCE * bool(re.search(r"\d:\d\d", box.text)))
-                candidates.append(Candidate(value.isoformat(), date_box, evidence))
+    for box, is_labelled in list_timestamp_values(entries):
+        for value, date_box, evidence in _parse_dates(box, today):
+            is_complete = evidence >= MIN_COMPLETE_DATE_EVIDENCE
+            if is_complete and is_labelled:
+                evidence = add_evidence(evidence, LABEL_EVIDENCE)
+            if is_complete and re.search(r"\d:\d\d", box.text):
+                evidence = add_evidence(evidence, TIME_EVIDENCE)
+            if get_lowest_score(date_box) < MIN_LEGIBLE_SCORE:
+                evidence *= ILLEGIBLE_FACTOR
+            candidates.append(Candidate(value.isoformat(), date_box, evidence))
     return rank_candidates(candidates)
+
+
+def list_timestamp_values(entries: list[Entry]) -> list[tuple[TextBox, bool]]:
+    """Return each text that may hold the date or time, and whether it is labelled as such."""
+    return [
+        (box, entry.role == "date")
+        for entry in entries
+        for box in (entry.values[1:] if entry.role in ("note", "other_date") else entry.values)
+    ]
 
 
 def _parse_dates(box: TextBox, today: date) -> Iterator[tuple[date, TextBox, float]]:
@@ -59,8 +75,14 @@ def _parse_dates(box: TextBox, today: date) -> Iterator[tuple[date, TextBox, flo
     for pattern, evidence in EVIDENCE_BY_PATTERN.items():
         for match in re.finditer(pattern, text, re.IGNORECASE):
             if value := _build_date(match, today):
-                yield value, box.slice_text(*match.span()), evidence
+                yield value, _clear_letter_doubt(box.slice_text(*match.span())), evidence
                 text = text.replace(match[0], "|" * len(match[0]))
+
+
+def _clear_letter_doubt(box: TextBox) -> TextBox:
+    """The letters spell a month, so a low score only means that their case is uncertain."""
+    pairs = zip(box.text, box.scores, strict=True)
+    return replace(box, scores=tuple(1 if character.isalpha() else score for character, score in pairs))
 
 
 def _build_date(match: re.Match[str], today: date) -> date | None:
@@ -73,7 +95,7 @@ def _build_date(match: re.Match[str], today: date) -> date | None:
     if "year" in match.groupdict():
         year = 2000 + int(match["year"]) % 100
     try:
-        return date(year, month, day) if MIN_YEAR <= year <= today.year + 5 else None
+        return date(year, month, day) if MIN_YEAR <= year <= today.year + MAX_YEARS_AHEAD else None
     except ValueError:
         return None
 

@@ -9,13 +9,18 @@ from tsideb.extraction.text_boxes import TextBox
 CURRENCY = r"(?:(?<![a-z])(?:nu|btn|rs|inr|rm|myr)(?![a-z])|[₹$])"
 AMOUNT_PATTERN = re.compile(
     rf"""
-    (?: (?P<prefix>{CURRENCY}) [\s.,:]* | (?<![\d*/@.,]) (?<!\d[:-]) (?<![a-z](?=\d+(?![\d.,]))) )
+    (?:
+        (?P<prefix>{CURRENCY}) [\s.,:]*
+        | (?<![\d*/@.,]) (?<!\d[:-]) (?<![a-z](?=\d+(?![\d.,])))  # not inside a date, mask or code
+        | (?<=\.\.)  # after a dot leader
+    )
     (?P<number>
-        (?P<whole> \d{{1,3}} (?:(?:,\s?|\.)\d{{2,3}})*? ,\s?\d{{3}} | \d{{1,3}} (?:[.,]\d{{2,3}})*? \.\d{{3}}(?=\.\d) | \d{{1,8}} )
-        (?: (?:[.,] | \s\. | \.\s(?=\d\d)) (?P<fraction>\d{{1,2}}) )?
+        # Commas and points are confused, so the digit count after a separator decides its meaning.
+        (?P<whole> [1-9]\d{{0,2}} (?: (?:,\s?|\.) \d{{2,3}} )*? (?:,\s?|\.) \d{{3}} | \d{{1,8}} )
+        (?: (?: [.,] | \s\. | \.\s(?=\d\d) | \s(?=\d\d$) ) (?P<fraction>\d{{1,2}}) )?
     )
     (?! \d | [.,:/-]\d | \s?% | @ | [x*]{{2}} )
-    (?: \s? (?P<suffix>{CURRENCY}(?![\s.]*\d) | /-) )?
+    (?: \s? (?P<suffix> {CURRENCY}(?![\s.]*\d) | /- ) )?
     """,
     re.IGNORECASE | re.VERBOSE,
 )

@@ -1,6 +1,7 @@
 """Finds the names of payer and payee, and the payee's account ending."""
 
 import re
+from itertools import pairwise, takewhile
 
 from tsideb.extraction.confidence import Candidate, rank_candidates
 from tsideb.extraction.entries import Entry
@@ -31,6 +32,7 @@ NON_NAME_KEYWORDS = (
 )
 LABEL_EVIDENCE = 0.9
 MID_LINE_LABEL_EVIDENCE = 0.55
+HEADING_EVIDENCE = 0.55
 MIN_NAME_LENGTH = 3
 MIN_ENDING_LENGTH = 2
 MAX_ENDING_LENGTH = 4
@@ -47,6 +49,15 @@ def find_party_name(entries: list[Entry], role: Role) -> list[Candidate[str]]:
         if (name := _find_name(box))
     ]
     return rank_candidates(candidates)[:1]
+
+
+def find_heading_name(entries: list[Entry]) -> list[Candidate[str]]:
+    """Return the unlabelled name above the first UPI address, which is how some screens show the payee."""
+    for entry, next_entry in pairwise(takewhile(lambda entry: entry.role != "payer", entries)):
+        is_above_address = entry.role is None and next_entry.values and "@" in next_entry.values[0].text
+        if is_above_address and (name := _find_name(entry.values[0])):
+            return [Candidate(name.text, name, HEADING_EVIDENCE)]
+    return []
 
 
 def find_payee_account_ending(entries: list[Entry]) -> list[Candidate[str]]:
@@ -73,7 +84,8 @@ def _find_account_ending(entry: Entry) -> TextBox | None:
     is_account_label = entry.label and has_keyword(entry.label.text, VOCABULARY.suffixes["account"])
     for index, box in enumerate(entry.values[:MAX_PARTY_LINE_COUNT]):
         match = ACCOUNT_PATTERN.search(box.text)
-        if match is None and is_account_label and index == 0:
+        # A faint mask is often not recognised, which leaves only the trailing digits.
+        if match is None and index == 0 and (is_account_label or re.fullmatch(r"[ .]*\d{4}", box.text)):
             match = LABELLED_ACCOUNT_PATTERN.search(box.text)
         if match and len(match["digits"]) >= MIN_ENDING_LENGTH:
             start, end = match.span("digits")

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from datetime import date
 
 from tsideb.extraction.confidence import Candidate, add_evidence, rank_candidates
 from tsideb.extraction.entries import Entry
@@ -13,20 +14,19 @@ SCREEN_EVIDENCE_BY_ROLE: dict[Role | None, float] = {"rrn": 0.9, "reference": 0.
 BILL_EVIDENCE_BY_ROLE: dict[Role | None, float] = {"bill_number": 0.8, "rrn": 0.5, "reference": 0.5}
 REFERENCE_PATTERN = re.compile(r"\d{3,6}(?: \d{2,6}){1,5}(?![\w:/.-])|(?=[\w/-]*\d)[A-Za-z\d][\w/-]*")
 WRAPPED_PART_PATTERN = re.compile(r"[A-Z]*\d[A-Z\d]*")
-RRN_PATTERN = re.compile(r"\d{12}")
+RRN_PATTERN = re.compile(r"(?<![\w+])\d{12}(?![\w@])")
 MALFORMED_RRN_PATTERN = re.compile(r"\d{1,11}|\d{13}")
 RRN_FORMAT_EVIDENCE = 0.7
+DATED_RRN_EVIDENCE = 0.85
 DOUBTFUL_EVIDENCE = 0.35
 MIN_REFERENCE_LENGTH = 4
 MIN_WRAPPED_LINE_LENGTH = 8
 
 
-def find_screen_references(entries: list[Entry]) -> list[Candidate[str]]:
-    """Return the distinct references, a 12-digit RRN first."""
-    candidates = []
+def find_screen_references(entries: list[Entry], printed_dates: list[str]) -> list[Candidate[str]]:
+    """Return the distinct references, a 12-digit RRN first. `printed_dates` are in ISO format."""
+    candidates = _find_rrns_by_format(entries, printed_dates)
     for entry in entries:
-        if entry.role is None and RRN_PATTERN.fullmatch(entry.values[0].text):
-            candidates.append(Candidate(entry.values[0].text, entry.values[0], DOUBTFUL_EVIDENCE))
         box = _read_reference(entry) if entry.role in SCREEN_EVIDENCE_BY_ROLE else None
         if box is None or len(box.text) < MIN_REFERENCE_LENGTH:
             continue
@@ -45,6 +45,20 @@ def find_bill_numbers(entries: list[Entry]) -> list[Candidate[str]]:
         for entry in entries
         if entry.role in BILL_EVIDENCE_BY_ROLE and (box := _read_reference(entry))
     )
+
+
+def _find_rrns_by_format(entries: list[Entry], printed_dates: list[str]) -> list[Candidate[str]]:
+    """Find an RRN whose label is unknown. It starts with the year's last digit and the day of the year."""
+    prefixes = tuple(date.fromisoformat(value).strftime("%y%j")[1:] for value in printed_dates)
+    candidates = []
+    for entry in entries:
+        for box in entry.values[1:] if entry.role else entry.values:
+            for match in RRN_PATTERN.finditer(box.text):
+                if match[0].startswith(prefixes):
+                    candidates.append(Candidate(match[0], box.slice_text(*match.span()), DATED_RRN_EVIDENCE))
+                elif entry.role is None:
+                    candidates.append(Candidate(match[0], box.slice_text(*match.span()), DOUBTFUL_EVIDENCE))
+    return candidates
 
 
 def _read_reference(entry: Entry) -> TextBox | None:

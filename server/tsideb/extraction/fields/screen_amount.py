@@ -16,12 +16,13 @@ EVIDENCE_BY_ROLE: dict[Role | None, float] = {"amount": 0.85, "total": 0.3}
 EXCLUDED_ROLES = ("other_amount", "note")
 NUMERIC_ROLES = ("rrn", "reference", "bill_number", "date", "other_date", "other", "party_detail")
 CURRENCY_EVIDENCE = 0.4
-OWN_LINE_EVIDENCE = 0.25
+OWN_LINE_EVIDENCE = 0.3
+SEPARATOR_EVIDENCE = 0.15
 WORDS_EVIDENCE = 0.5
 RELATIVE_HEIGHTS = (1.15, 2.0)
 HEIGHT_EVIDENCES = (0.0, 0.75)
 RUPEE_LOOK_ALIKES = "23789"
-MIN_LEADING_DIGIT_SCORE = 0.85
+MIN_LEADING_DIGIT_SCORE = 0.75
 
 
 def find_screen_amount(entries: list[Entry], line_height: float) -> list[Candidate[int]]:
@@ -53,6 +54,8 @@ def _compute_evidence(amount: Amount, box: TextBox, role: Role | None, line_heig
     evidence = EVIDENCE_BY_ROLE.get(role, 0)
     if amount.has_currency:
         evidence = add_evidence(evidence, CURRENCY_EVIDENCE)
+    if re.search(r"[.,]", amount.box.text):
+        evidence = add_evidence(evidence, SEPARATOR_EVIDENCE)
     other_characters = re.findall(r"[A-Za-z\d*]", box.text.replace(amount.box.text, "", 1))
     if len(other_characters) <= (4 if amount.has_currency else 1) and "*" not in other_characters:
         height_evidence = float(np.interp(box.height / line_height, RELATIVE_HEIGHTS, HEIGHT_EVIDENCES))
