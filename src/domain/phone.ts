@@ -16,3 +16,8 @@ export function parseBhutanPhone(text: string): string | null {
 export function formatPhone(phoneE164: string): string {
   return parsePhoneNumberFromString(phoneE164)?.formatNational() ?? phoneE164;
 }
+
+/** Returns the national digits of a whole or partial phone number, or null when `text` is not one. */
+export function toPhoneSearchDigits(text: string): string | null {
+  return /^(?:\+975|00975|975(?=\d{7})|0(?=[2-8]))?(\d+)$/.exec(text.replace(/[\s()-]/g, ''))?.[1] ?? null;
+}

@@ -47,7 +47,7 @@ CREATE TABLE `customer_summaries` (
 	`sort_name` text NOT NULL,
 	`search_text` text NOT NULL,
 	`last_activity_at` integer NOT NULL,
-	`oldest_debt_at` integer,
+	`oldest_debt_at` integer NOT NULL,
 	`earliest_due_date` text
 );
 --> statement-breakpoint

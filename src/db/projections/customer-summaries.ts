@@ -2,7 +2,9 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import { allocateOpenDebts, type OpenDebt } from '@/domain/open-debts';
+import { toPhoneSearchDigits } from '@/domain/phone';
 import type { Customer } from '@/domain/records';
+import { normalizeSearchText } from '@/domain/search-text';
 
 import { isAmong, selectRows } from '../bulk';
 import type { Database } from '../database';
@@ -80,10 +82,12 @@ function buildSummary(
     customerId: customer.id,
     balance,
     archived: customer.archived,
-    sortName: customer.name.toLowerCase(),
-    searchText: [customer.name, customer.phoneE164, customer.note].join('\n').toLowerCase(),
+    sortName: normalizeSearchText(customer.name),
+    searchText: normalizeSearchText(
+      [customer.name, toPhoneSearchDigits(customer.phoneE164 ?? ''), customer.note].join(' '),
+    ),
     lastActivityAt: lastEntryAt ?? customer.createdAt,
-    oldestDebtAt: debts.at(-1)?.occurredAt ?? null,
+    oldestDebtAt: debts.at(-1)?.occurredAt ?? Number.MAX_SAFE_INTEGER,
     earliestDueDate: debts.map((debt) => debt.dueDate).sort()[0] ?? null,
   };
 }

@@ -32,7 +32,8 @@ export const customerSummaries = sqliteTable(
     sortName: text().notNull(),
     searchText: text().notNull(),
     lastActivityAt: integer().notNull(),
-    oldestDebtAt: integer(),
+    /** `Number.MAX_SAFE_INTEGER` when nothing is owed, so that those customers sort last. */
+    oldestDebtAt: integer().notNull(),
     earliestDueDate: text(),
   },
   (table) => [
