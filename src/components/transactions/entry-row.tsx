@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountText } from '@/components/ui/amount-text';
-import { Badge, type BadgeProps } from '@/components/ui/badge';
+import { Badge } from '@/components/ui/badge';
 import { formatShortDate } from '@/components/ui/date-labels';
 import { ItemRow } from '@/components/ui/item-row';
 import type { Entry } from '@/db/repositories/entries';
@@ -11,20 +11,7 @@ import { formatTime, toLocalDate } from '@/domain/dates';
 import { useShop } from '@/hooks/use-shop';
 import { i18n } from '@/locales';
 
-import { KIND_APPEARANCES } from './entry-appearance';
-
-function getStatusBadge(entry: Entry): BadgeProps | null {
-  if (entry.syncState === 'conflict')
-    return { label: i18n.t('entry.conflict'), tone: 'negative', icon: 'alert-circle' };
-  if (entry.voided) return { label: i18n.t('entry.voided'), tone: 'neutral', icon: 'ban' };
-  if (entry.isBankConfirmed)
-    return { label: i18n.t('entry.bankConfirmed'), tone: 'positive', icon: 'checkmark-done' };
-  if (entry.receiptStatus === 'verified')
-    return { label: i18n.t('entry.verified'), tone: 'positive', icon: 'checkmark' };
-  return entry.source === 'till'
-    ? { label: i18n.t('entry.till'), tone: 'neutral', icon: 'calculator' }
-    : null;
-}
+import { getStatusBadge, KIND_APPEARANCES } from './entry-appearance';
 
 function describeItems({ items }: Entry): string | undefined {
   const name = items[0]?.name;

@@ -9,6 +9,8 @@ import type { ReadContext } from '../context';
 import { bankConfirmations, customers, receipts, transactions } from '../schema';
 import { selectSyncState, type SyncState } from './outbox';
 
+const NO_LIMIT = -1;
+
 export interface Entry extends Transaction {
   customerName: string | null;
   receiptId: string | null;
@@ -29,7 +31,7 @@ const linkedReceiptId = sql`(
 )`;
 
 /** Returns the entries that match `condition` and that the actor may see, newest first. */
-export function listEntries(context: ReadContext, condition: SQL | undefined, limit: number): Entry[] {
+export function listEntries(context: ReadContext, condition: SQL | undefined, limit = NO_LIMIT): Entry[] {
   return context.database
     .select({
       ...getTableColumns(transactions),

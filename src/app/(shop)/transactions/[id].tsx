@@ -1,0 +1,1 @@
+export { EntryDetailsScreen as default } from '@/components/transactions/details/entry-details-screen';

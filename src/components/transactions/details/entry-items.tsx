@@ -1,0 +1,47 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountText } from '@/components/ui/amount-text';
+import { Card, Section } from '@/components/ui/card';
+import { AmountLine } from '@/components/ui/detail-line';
+import { Column, Divider, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { EntryDetails } from '@/db/repositories/entry-details';
+import { computeSurcharge } from '@/domain/entry-correction';
+import { formatQuantity } from '@/domain/line-items';
+import { formatAmount } from '@/domain/money';
+import type { LineItem } from '@/domain/records';
+
+function ItemLine({ name, quantity, unit, unitPrice, amount }: LineItem): ReactNode {
+  const quantityText = [formatQuantity(quantity), unit].filter(Boolean).join(' ');
+  return (
+    <Row gap="lg" align="flex-start">
+      <Column grow>
+        <Text>{name}</Text>
+        <Text variant="footnote" color="muted">
+          {`${quantityText} × ${formatAmount(unitPrice)}`}
+        </Text>
+      </Column>
+      <AmountText amount={amount} />
+    </Row>
+  );
+}
+
+export function EntryItems({ details: { firstPart, parts } }: { details: EntryDetails }): ReactNode {
+  const { t } = useTranslation('transactions');
+  const surcharge = computeSurcharge(parts);
+  return (
+    <Section title={t('items.title')}>
+      <Card>
+        {firstPart.items.map((item, index) => (
+          <ItemLine key={index} {...item} />
+        ))}
+        <Divider />
+        {firstPart.discount > 0 && <AmountLine label={t('fields.discount')} amount={-firstPart.discount} />}
+        {surcharge !== 0 && <AmountLine label={t('items.surcharge')} amount={surcharge} />}
+        <AmountLine isTotal label={t('items.total')} amount={sumBy(parts, (part) => part.amount)} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,96 @@
+/** Corrections of a whole entry, which is several transactions when its payment was split. */
+import { eq } from 'drizzle-orm';
+
+import { type LocalDate, moveToDate, toLocalDate } from '@/domain/dates';
+import { computeSurcharge, listAllowedMethods } from '@/domain/entry-correction';
+import { assertOwner, PermissionError } from '@/domain/permissions';
+import type { ReviewItem, Transaction } from '@/domain/records';
+
+import type { WriteContext } from '../context';
+import { findRecord, getRecord } from '../record-store';
+import { transactions } from '../schema';
+import { setManualConfirmation } from './bank-confirmations';
+import { findEntry } from './entries';
+import { createReviewItem } from './review-items';
+import { editTransaction, type TransactionChanges, voidTransaction } from './transactions';
+
+export interface EntryCorrection {
+  id: string;
+  /** Applies to the transaction `id`. */
+  part?: Pick<TransactionChanges, 'method' | 'reference' | 'note' | 'dueDate'>;
+  /** Applies to every part. */
+  shared?: Pick<TransactionChanges, 'category' | 'customerId' | 'servedBy'>;
+  /** Moves every part, and keeps the time of day unless that is in the future. */
+  date?: LocalDate;
+  /** Applies to the first part. */
+  contents?: Pick<Transaction, 'items' | 'discount'>;
+  amountsByPartId?: Record<string, number>;
+}
+
+interface ReasonedRequest {
+  id: string;
+  reason: string;
+}
+
+/** Returns the transaction `id`, then the other non-voided parts of its payment. */
+function listChangeableParts({ database, actor }: WriteContext, id: string): Transaction[] {
+  assertOwner(actor);
+  const transaction = getRecord(database, 'transaction', id);
+  if (transaction.groupId === null) return [transaction];
+  const parts = database
+    .select()
+    .from(transactions)
+    .where(eq(transactions.groupId, transaction.groupId))
+    .all();
+  return [transaction, ...parts.filter((part) => part.id !== id && !part.voided)];
+}
+
+function buildPartChanges(part: Transaction, correction: EntryCorrection, now: number): TransactionChanges {
+  const { date } = correction;
+  const isMoved = date !== undefined && date !== toLocalDate(part.occurredAt);
+  return {
+    ...correction.shared,
+    ...(part.id === correction.id && correction.part),
+    ...(part.id === (part.groupId ?? part.id) && correction.contents),
+    amount: correction.amountsByPartId?.[part.id],
+    occurredAt: isMoved ? Math.min(now, moveToDate(part.occurredAt, date)) : undefined,
+  };
+}
+
+function editPart(context: WriteContext, part: Transaction, changes: TransactionChanges): Transaction {
+  if (changes.method !== undefined && !listAllowedMethods(part).includes(changes.method)) {
+    throw new Error(
+      `method cannot change from "${part.method}" to "${changes.method}" for kind "${part.kind}"`,
+    );
+  }
+  const editedPart = editTransaction(context, part.id, changes);
+  const isOtherPayment = editedPart.amount !== part.amount || editedPart.method !== part.method;
+  if (isOtherPayment && findRecord(context.database, 'bankConfirmation', part.id)?.confirmed) {
+    setManualConfirmation(context, part.id, false);
+  }
+  return editedPart;
+}
+
+/** Throws, which rolls the action back, if the parts' amounts would contradict the items. */
+export function editEntry(context: WriteContext, correction: EntryCorrection): void {
+  const parts = listChangeableParts(context, correction.id);
+  const editedParts = parts.map((part) =>
+    editPart(context, part, buildPartChanges(part, correction, context.now)),
+  );
+  const mismatch = computeSurcharge(editedParts) - computeSurcharge(parts);
+  if (mismatch !== 0 && editedParts.some((part) => part.items.length > 0)) {
+    throw new RangeError(
+      `amounts must add up to the items less the discount, got a difference of ${mismatch}`,
+    );
+  }
+}
+
+export function voidEntry(context: WriteContext, { id, reason }: ReasonedRequest): void {
+  for (const part of listChangeableParts(context, id)) voidTransaction(context, part.id, reason);
+}
+
+export function reportMistake(context: WriteContext, { id, reason }: ReasonedRequest): ReviewItem {
+  if (findEntry(context, id) === null)
+    throw new PermissionError(`transaction ${id} is not visible to the actor`);
+  return createReviewItem(context, { kind: 'mistake_report', targetId: id, note: reason, details: {} });
+}
