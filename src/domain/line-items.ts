@@ -4,6 +4,10 @@ import type { LineItem } from './records';
 
 /** Quantities are integer thousandths of a unit: 1.5 kg is 1500. */
 export const QUANTITY_SCALE = 1000;
+/** The most that the server accepts in one transaction. */
+export const MAX_LINE_ITEM_COUNT = 200;
+
+const QUANTITY_PATTERN = /^(\d{0,6})(?:\.(\d{0,3}))?$/;
 
 /** Multiplies in integers and rounds half a chhertum up. */
 export function computeLineAmount(quantity: number, unitPrice: number): number {
@@ -15,6 +19,15 @@ export function sumLineItems(items: LineItem[]): number {
   return sumBy(items, (item) => item.amount);
 }
 
-export function formatQuantity(quantity: number): string {
-  return String(quantity / QUANTITY_SCALE);
+/** Parses "1.5" to 1500. Returns null unless `text` is a decimal from 0.001 to 999999.999. */
+export function parseQuantity(text: string): number | null {
+  const [, whole = '', fraction = ''] = QUANTITY_PATTERN.exec(text.trim()) ?? [];
+  const quantity = Number(whole) * QUANTITY_SCALE + Number(fraction.padEnd(3, '0'));
+  return quantity === 0 ? null : quantity;
+}
+
+/** Formats 1500 as "1.5", or as "1.5 kg" with a `unit`. */
+export function formatQuantity(quantity: number, unit: string | null = null): string {
+  const digits = String(quantity / QUANTITY_SCALE);
+  return unit ? `${digits} ${unit}` : digits;
 }

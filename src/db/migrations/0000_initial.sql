@@ -55,6 +55,17 @@ CREATE INDEX `customer_summaries_by_balance` ON `customer_summaries` (`balance`,
 CREATE INDEX `customer_summaries_by_name` ON `customer_summaries` (`sort_name`,`customer_id`);--> statement-breakpoint
 CREATE INDEX `customer_summaries_by_activity` ON `customer_summaries` (`last_activity_at`,`customer_id`);--> statement-breakpoint
 CREATE INDEX `customer_summaries_by_debt_age` ON `customer_summaries` (`oldest_debt_at`,`customer_id`);--> statement-breakpoint
+CREATE TABLE `daily_sale_totals` (
+	`dimension` text NOT NULL,
+	`date` text NOT NULL,
+	`subject` text NOT NULL,
+	`unit` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`amount` integer NOT NULL,
+	`sale_count` integer NOT NULL,
+	PRIMARY KEY(`dimension`, `date`, `subject`, `unit`)
+);
+--> statement-breakpoint
 CREATE TABLE `daily_totals` (
 	`date` text NOT NULL,
 	`kind` text NOT NULL,

@@ -4,6 +4,7 @@ import type { Entity, RecordByEntity } from '@/domain/records';
 import type { Database } from '../database';
 import { updateCashBalance } from './cash-balance';
 import { markStaleCustomers, refreshCustomerSummaries } from './customer-summaries';
+import { updateDailySaleTotals } from './daily-sale-totals';
 import { updateDailyTotals } from './daily-totals';
 import type { RecordDiff } from './record-diff';
 
@@ -16,6 +17,7 @@ const UPDATERS: { [E in Entity]?: (database: Database, diff: RecordDiff<RecordBy
   },
   transaction: (database, diff) => {
     updateDailyTotals(database, diff);
+    updateDailySaleTotals(database, diff);
     updateCashBalance(database, diff, getCashEffect);
     markStaleCustomers(database, diff, (transaction) => [
       transaction.customerId,

@@ -17,6 +17,23 @@ export const dailyTotals = sqliteTable(
   (table) => [primaryKey({ columns: [table.date, table.kind, table.method, table.category] })],
 );
 
+/** Non-voided sales, summed by Thimphu date for each item, worker and customer. */
+export const dailySaleTotals = sqliteTable(
+  'daily_sale_totals',
+  {
+    dimension: text({ enum: ['item', 'worker', 'customer'] }).notNull(),
+    date: text().notNull(),
+    /** An item's name, a member's id ('' without `servedBy`) or a customer's id. */
+    subject: text().notNull(),
+    /** `unit` and `quantity` apply to items, and are otherwise '' and 0. */
+    unit: text().notNull(),
+    quantity: integer().notNull(),
+    amount: integer().notNull(),
+    saleCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.dimension, table.date, table.subject, table.unit] })],
+);
+
 /** One row: the cash on hand. */
 export const cashBalance = sqliteTable('cash_balance', {
   id: integer().primaryKey(),

@@ -1,0 +1,61 @@
+import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+
+import { addToDate, toLocalDate } from '@/domain/dates';
+import { assertValidAmount } from '@/domain/money';
+import { assertOwner } from '@/domain/permissions';
+import type { CatalogItem } from '@/domain/records';
+
+import { sumOrZero } from '../aggregates';
+import type { ReadContext, WriteContext } from '../context';
+import { saveRecord } from '../save-record';
+import { catalogItems, dailySaleTotals } from '../schema';
+import { isSaleTotalIn } from './sale-rankings';
+import { getShop } from './shop';
+
+const QUICK_ITEM_COUNT = 12;
+const QUICK_ITEM_WINDOW_DAYS = 7;
+
+/** An item without an `id` is new. */
+export type CatalogItemFields = Omit<CatalogItem, 'id' | 'updatedAt'> & { id?: string };
+
+/** Returns the items on sale in the order of the shop's categories, then by name. */
+export function listCatalogItems({ database }: ReadContext): CatalogItem[] {
+  const { saleCategories } = getShop(database).settings;
+  const getCategoryIndex = ({ category }: CatalogItem): number => {
+    const index = saleCategories.indexOf(category ?? '');
+    return index === -1 ? saleCategories.length : index;
+  };
+  const items = database.select().from(catalogItems).where(eq(catalogItems.archived, false)).all();
+  return sortBy(items, [getCategoryIndex, (item) => item.category ?? '', (item) => item.name.toLowerCase()]);
+}
+
+/** Returns the most frequently sold items. Today's sales do not count, so that the order holds all day. */
+export function listQuickItems({ database, now }: ReadContext): CatalogItem[] {
+  const today = toLocalDate(now);
+  const range = { startDate: addToDate(today, -QUICK_ITEM_WINDOW_DAYS), endDate: addToDate(today, -1) };
+  const recentSales = database
+    .select({
+      subject: dailySaleTotals.subject,
+      saleCount: sumOrZero(dailySaleTotals.saleCount).as('sale_count'),
+    })
+    .from(dailySaleTotals)
+    .where(isSaleTotalIn('item', range))
+    .groupBy(dailySaleTotals.subject)
+    .as('recent_sales');
+  return database
+    .select(getTableColumns(catalogItems))
+    .from(catalogItems)
+    .leftJoin(recentSales, eq(recentSales.subject, catalogItems.name))
+    .where(eq(catalogItems.archived, false))
+    .orderBy(desc(recentSales.saleCount), catalogItems.name)
+    .limit(QUICK_ITEM_COUNT)
+    .all();
+}
+
+/** A `price` of 0 means that each sale asks for one. Saved sales keep their own copy of name and price. */
+export function saveCatalogItem(context: WriteContext, fields: CatalogItemFields): CatalogItem {
+  assertOwner(context.actor);
+  if (fields.price !== 0) assertValidAmount(fields.price);
+  return saveRecord(context, 'catalogItem', { ...fields, id: fields.id ?? context.createId() });
+}

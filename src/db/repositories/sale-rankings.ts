@@ -1,0 +1,70 @@
+import { and, between, desc, eq, type SQL } from 'drizzle-orm';
+
+import type { DateRange } from '@/domain/dates';
+import { assertOwner } from '@/domain/permissions';
+
+import { sumOrZero } from '../aggregates';
+import { isAmong } from '../bulk';
+import type { ReadContext } from '../context';
+import { customers, dailySaleTotals } from '../schema';
+
+const TOP_COUNT = 5;
+
+type SaleTotalRow = typeof dailySaleTotals.$inferSelect;
+export type SaleTotal = Omit<SaleTotalRow, 'dimension' | 'date'>;
+
+export function isSaleTotalIn(dimension: SaleTotalRow['dimension'], range: DateRange): SQL | undefined {
+  return and(
+    eq(dailySaleTotals.dimension, dimension),
+    between(dailySaleTotals.date, range.startDate, range.endDate),
+  );
+}
+
+function selectRanking(
+  { database, actor }: ReadContext,
+  dimension: SaleTotalRow['dimension'],
+  range: DateRange,
+) {
+  assertOwner(actor);
+  const { subject, unit, amount, quantity, saleCount } = dailySaleTotals;
+  return database
+    .select({
+      subject,
+      unit,
+      amount: sumOrZero(amount),
+      quantity: sumOrZero(quantity),
+      saleCount: sumOrZero(saleCount),
+    })
+    .from(dailySaleTotals)
+    .where(isSaleTotalIn(dimension, range))
+    .groupBy(subject, unit)
+    .orderBy(desc(sumOrZero(amount)), subject);
+}
+
+/** Amounts are those of the lines, before any discount on the sale. */
+export function listTopItems(context: ReadContext, range: DateRange): SaleTotal[] {
+  return selectRanking(context, 'item', range).limit(TOP_COUNT).all();
+}
+
+/** The amounts add up to the revenue of `range`. */
+export function listWorkerTakings(context: ReadContext, range: DateRange): SaleTotal[] {
+  return selectRanking(context, 'worker', range).all();
+}
+
+export function listTopBuyers(context: ReadContext, range: DateRange): (SaleTotal & { name: string })[] {
+  const totals = selectRanking(context, 'customer', range).limit(TOP_COUNT).all();
+  const buyers = context.database
+    .select({ id: customers.id, name: customers.name })
+    .from(customers)
+    .where(
+      isAmong(
+        customers.id,
+        totals.map((total) => total.subject),
+      ),
+    )
+    .all();
+  return totals.flatMap((total) => {
+    const buyer = buyers.find(({ id }) => id === total.subject);
+    return buyer ? [{ ...total, name: buyer.name }] : [];
+  });
+}
