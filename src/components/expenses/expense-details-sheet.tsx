@@ -3,6 +3,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormDateField, FormTextField } from '@/components/forms/form-fields';
+import { SupplierField } from '@/components/payables/supplier-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useShop } from '@/hooks/use-shop';
@@ -21,9 +22,7 @@ export function ExpenseDetailsSheet({ control, onSave, onClose }: ExpenseDetails
   const isOnCredit = useWatch({ control, name: 'method' }) === 'credit';
   return (
     <Sheet title={t(isOnCredit ? 'creditDetails' : 'details')} onClose={onClose}>
-      {isOnCredit && (
-        <FormTextField control={control} name="supplierName" label={t('supplier')} autoCapitalize="words" />
-      )}
+      {isOnCredit && <SupplierField control={control} name="supplierName" />}
       {isOnCredit && <FormDateField control={control} name="dueDate" label={t('dueDate')} />}
       <FormTextField control={control} name="note" label={t('common:fields.note')} isOptional />
       <FormTextField control={control} name="reference" label={t('common:fields.reference')} isOptional />

@@ -86,6 +86,13 @@ CREATE TABLE `open_debts` (
 --> statement-breakpoint
 CREATE INDEX `open_debts_by_customer` ON `open_debts` (`customer_id`,`transaction_id`);--> statement-breakpoint
 CREATE INDEX `open_debts_by_due_date` ON `open_debts` (`due_date`,`remaining_amount`);--> statement-breakpoint
+CREATE TABLE `payable_balances` (
+	`payable_id` text PRIMARY KEY NOT NULL,
+	`paid_amount` integer NOT NULL,
+	`open_amount` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `payable_balances_by_open_amount` ON `payable_balances` (`open_amount`);--> statement-breakpoint
 CREATE TABLE `stale_customers` (
 	`customer_id` text PRIMARY KEY NOT NULL,
 	`balance_change` integer NOT NULL
@@ -196,6 +203,7 @@ CREATE TABLE `payables` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `payables_by_due_date` ON `payables` (`due_date`,`id`);--> statement-breakpoint
 CREATE INDEX `payables_by_expense` ON `payables` (`expense_transaction_id`);--> statement-breakpoint
 CREATE TABLE `receipts` (
 	`id` text PRIMARY KEY NOT NULL,

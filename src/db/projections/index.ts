@@ -6,6 +6,7 @@ import { updateCashBalance } from './cash-balance';
 import { markStaleCustomers, refreshCustomerSummaries } from './customer-summaries';
 import { updateDailySaleTotals } from './daily-sale-totals';
 import { updateDailyTotals } from './daily-totals';
+import { updatePayableBalances } from './payable-balances';
 import type { RecordDiff } from './record-diff';
 
 const UPDATERS: { [E in Entity]?: (database: Database, diff: RecordDiff<RecordByEntity[E]>) => void } = {
@@ -19,15 +20,29 @@ const UPDATERS: { [E in Entity]?: (database: Database, diff: RecordDiff<RecordBy
     updateDailyTotals(database, diff);
     updateDailySaleTotals(database, diff);
     updateCashBalance(database, diff, getCashEffect);
+    updatePayableBalances(database, diff, ({ payableId, amount, voided }) => ({
+      payableId,
+      paidAmount: voided ? 0 : amount,
+    }));
     markStaleCustomers(database, diff, (transaction) => [
       transaction.customerId,
       getBalanceEffect(transaction),
     ]);
   },
+  payable: (database, diff) => {
+    updatePayableBalances(database, diff, ({ id, amount, cancelled }) => ({
+      payableId: id,
+      owedAmount: cancelled ? 0 : amount,
+    }));
+  },
   cashMovement: (database, diff) => {
     updateCashBalance(database, diff, (movement) => (movement.voided ? 0 : movement.amount));
   },
   carryForward: (database, diff) => {
+    updatePayableBalances(database, diff, ({ subject, subjectId, amount }) => ({
+      payableId: subject === 'payable' ? subjectId : null,
+      paidAmount: amount,
+    }));
     updateCashBalance(database, diff, ({ subject, amount }) => (subject === 'cash' ? amount : 0));
     markStaleCustomers(database, diff, ({ subject, subjectId, amount }) => [
       subject === 'customer' ? subjectId : null,

@@ -1,7 +1,8 @@
 import type { Payable, Transaction } from '@/domain/records';
 
 import type { WriteContext } from '../context';
-import { saveRecord } from '../save-record';
+import { isCreditExpense } from './expense-payable';
+import { createPayable } from './payables';
 import { createTransaction, type NewTransaction } from './transactions';
 
 /** `supplierName` and `dueDate` apply only when `method` is `credit`. */
@@ -13,20 +14,8 @@ export function createExpense(
   { supplierName, dueDate, ...fields }: NewExpense,
 ): Transaction {
   const expense = createTransaction(context, { ...fields, kind: 'expense' });
-  if (expense.method === 'credit') {
-    saveRecord(context, 'payable', {
-      id: context.createId(),
-      supplierName,
-      dueDate,
-      amount: expense.amount,
-      category: expense.category,
-      note: expense.note,
-      expenseTransactionId: expense.id,
-      receiptId: null,
-      cancelled: false,
-      cancelReason: null,
-      createdAt: context.now,
-    });
-  }
+  const { id, amount, category, note } = expense;
+  if (isCreditExpense(expense))
+    createPayable(context, { supplierName, dueDate, amount, category, note, expenseTransactionId: id });
   return expense;
 }

@@ -13,6 +13,7 @@ import { getRecord } from '../record-store';
 import { saveRecord } from '../save-record';
 import { addAuditEntry } from './audit-entries';
 import { getCustomerBalance } from './balances';
+import { isCreditExpense, updateExpensePayable } from './expense-payable';
 
 type Draft = Omit<Transaction, 'updatedAt'>;
 
@@ -132,7 +133,12 @@ export function editTransaction(context: WriteContext, id: string, changes: Tran
   const previous = getChangeableTransaction(context, id);
   const after = pickBy(omitUndefined(changes), (value, field) => !isEqual(value, previous[field]));
   if (Object.keys(after).length === 0) return previous;
-  const transaction = saveTransaction(context, { ...previous, ...after }, previous);
+  const draft = { ...previous, ...after };
+  if (isCreditExpense(draft) !== isCreditExpense(previous)) {
+    throw new Error('the method of an expense cannot change to or from "credit"');
+  }
+  const transaction = saveTransaction(context, draft, previous);
+  updateExpensePayable(context, transaction);
   addAuditEntry(context, 'transaction.edited', id, {
     before: pickBy(previous, (_, field) => field in after),
     after,
@@ -147,6 +153,7 @@ export function voidTransaction(context: WriteContext, id: string, reason: strin
     voided: true,
     voidReason: reason,
   });
+  updateExpensePayable(context, transaction);
   addAuditEntry(context, 'transaction.voided', id, { reason });
   return transaction;
 }

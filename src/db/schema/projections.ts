@@ -81,3 +81,14 @@ export const openDebts = sqliteTable(
     index('open_debts_by_due_date').on(table.dueDate, table.remainingAmount),
   ],
 );
+
+export const payableBalances = sqliteTable(
+  'payable_balances',
+  {
+    payableId: text().primaryKey(),
+    paidAmount: integer().notNull(),
+    /** Positive only while the payable is open. */
+    openAmount: integer().notNull(),
+  },
+  (table) => [index('payable_balances_by_open_amount').on(table.openAmount)],
+);

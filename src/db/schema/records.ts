@@ -156,7 +156,10 @@ export const payables = sqliteTable(
     cancelReason: text(),
     createdAt: integer().notNull(),
   },
-  (table) => [index('payables_by_expense').on(table.expenseTransactionId)],
+  (table) => [
+    index('payables_by_due_date').on(table.dueDate, table.id),
+    index('payables_by_expense').on(table.expenseTransactionId),
+  ],
 );
 
 export const catalogItems = sqliteTable('catalog_items', {

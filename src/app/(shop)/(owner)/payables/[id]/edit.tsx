@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EditPayableScreen } from '@/components/payables/edit-payable-screen';
+import { PayableLoader } from '@/components/payables/payable-loader';
+
+export default function EditPayableRoute(): ReactNode {
+  return <PayableLoader id={useLocalSearchParams<{ id: string }>().id} Screen={EditPayableScreen} />;
+}

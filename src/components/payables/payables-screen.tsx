@@ -1,0 +1,102 @@
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CountingAmount } from '@/components/ui/amount-text';
+import { GradientCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FigureTile } from '@/components/ui/figure-tile';
+import { FloatingButton } from '@/components/ui/floating-button';
+import { Column, Row } from '@/components/ui/layout';
+import { Page } from '@/components/ui/page';
+import { type ListGroup, PagedList } from '@/components/ui/paged-list';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { listOpenPayables, listPayablePage } from '@/db/repositories/payable-lists';
+import { formatAmount } from '@/domain/money';
+import { getPayableStatus, isPayableOpen, type PayableSummary } from '@/domain/payables';
+import { useLocalPages, useLocalQuery } from '@/hooks/use-local-query';
+import { useShop } from '@/hooks/use-shop';
+
+import { PayableRow } from './payable-row';
+
+const VIEWS = ['dueDate', 'supplier'] as const;
+
+const getSupplierKey = (payable: PayableSummary): string => payable.supplierName.toLowerCase();
+const sumRemaining = (payables: PayableSummary[] = []): number =>
+  sumBy(payables, (payable) => payable.remainingAmount);
+
+function getSupplierGroup(payable: PayableSummary, openPayables: PayableSummary[]): ListGroup {
+  const supplierPayables = openPayables.filter((other) => getSupplierKey(other) === getSupplierKey(payable));
+  return {
+    title: (supplierPayables[0] ?? payable).supplierName,
+    summary: formatAmount(sumRemaining(supplierPayables)),
+  };
+}
+
+export function PayablesScreen(): ReactNode {
+  const { t } = useTranslation('payables');
+  const { today } = useShop();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('dueDate');
+  const { data: openPayables = [] } = useLocalQuery(['openPayables'], listOpenPayables);
+  const query = useLocalPages(['payables', view], (context, cursor) =>
+    view === 'dueDate'
+      ? listPayablePage(context, cursor)
+      : { items: sortBy(listOpenPayables(context), [getSupplierKey]), nextCursor: null },
+  );
+  const payablesByStatus = groupBy(openPayables, (payable) => getPayableStatus(payable, today));
+
+  function getGroup(payable: PayableSummary): ListGroup {
+    if (view === 'supplier') return getSupplierGroup(payable, openPayables);
+    const status = getPayableStatus(payable, today);
+    return {
+      title: t(`groups.${status}`),
+      summary: isPayableOpen(payable) ? formatAmount(sumRemaining(payablesByStatus[status])) : undefined,
+    };
+  }
+
+  const header = (
+    <>
+      <GradientCard>
+        <Column role="group" aria-label={t('totalOwed')}>
+          <Text variant="label" color="onAccentMuted">
+            {t('totalOwed')}
+          </Text>
+          <CountingAmount amount={sumRemaining(openPayables)} variant="display" color="onAccent" />
+        </Column>
+        <Row gap="sm">
+          <FigureTile
+            isOnAccent
+            label={t('groups.overdue')}
+            amount={sumRemaining(payablesByStatus.overdue)}
+          />
+          <FigureTile
+            isOnAccent
+            label={t('groups.dueThisWeek')}
+            amount={sumRemaining(payablesByStatus.dueThisWeek)}
+          />
+        </Row>
+      </GradientCard>
+      <SegmentedControl
+        label={t('view')}
+        options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    </>
+  );
+
+  return (
+    <Page title={t('title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        header={header}
+        getGroup={getGroup}
+        renderItem={(payable) => <PayableRow payable={payable} />}
+        empty={<EmptyState icon="calendar" title={t('empty.title')} message={t('empty.message')} />}
+      />
+      <FloatingButton icon="add" label={t('add')} onPress={() => router.push('/payables/new')} />
+    </Page>
+  );
+}

@@ -1,0 +1,107 @@
+import { assertValidAmount } from '@/domain/money';
+import { deriveSettlementId, isPayableOpen, type PayableSummary } from '@/domain/payables';
+import { assertOwner } from '@/domain/permissions';
+import type { MoneyMethod, Payable, Transaction } from '@/domain/records';
+
+import type { WriteContext } from '../context';
+import { findRecord, getRecord } from '../record-store';
+import { saveRecord } from '../save-record';
+import { addAuditEntry } from './audit-entries';
+import { findPayable } from './payable-lists';
+import { createTransaction, editTransaction, voidTransaction } from './transactions';
+
+export type PayableFields = Pick<Payable, 'supplierName' | 'amount' | 'dueDate' | 'note'>;
+
+export interface PayablePayment {
+  payableId: string;
+  amount: number;
+  method: MoneyMethod;
+  category: string;
+}
+
+/** Staff may open only the payable of an expense on credit. */
+export function createPayable(
+  context: WriteContext,
+  fields: PayableFields & Partial<Pick<Payable, 'category' | 'expenseTransactionId' | 'receiptId'>>,
+): Payable {
+  if (!fields.expenseTransactionId) assertOwner(context.actor);
+  assertValidAmount(fields.amount);
+  const defaults = {
+    category: null,
+    expenseTransactionId: null,
+    receiptId: null,
+    cancelled: false,
+    cancelReason: null,
+  };
+  return saveRecord(context, 'payable', {
+    ...defaults,
+    ...fields,
+    id: context.createId(),
+    createdAt: context.now,
+  });
+}
+
+function getOpenPayable(context: WriteContext, id: string): PayableSummary {
+  const payable = findPayable(context, id);
+  if (!payable || !isPayableOpen(payable)) throw new Error(`no open payable has id ${id}`);
+  return payable;
+}
+
+/** Returns null when the payable has no expense, or retention has deleted it. */
+function findExpense({ database }: WriteContext, { expenseTransactionId }: Payable): Transaction | null {
+  const expense =
+    expenseTransactionId === null ? null : findRecord(database, 'transaction', expenseTransactionId);
+  return expense?.voided ? null : expense;
+}
+
+export function editPayable(context: WriteContext, id: string, fields: PayableFields): Payable {
+  const payable = getOpenPayable(context, id);
+  const paidAmount = payable.amount - payable.remainingAmount;
+  assertValidAmount(fields.amount);
+  if (fields.amount < paidAmount)
+    throw new RangeError(`amount must be at least the paid ${paidAmount}, got ${fields.amount}`);
+
+  const expense = findExpense(context, payable);
+  if (expense) editTransaction(context, expense.id, { amount: fields.amount });
+  addAuditEntry(context, 'payable.edited', id, { after: fields });
+  return saveRecord(context, 'payable', { ...getRecord(context.database, 'payable', id), ...fields });
+}
+
+/** What is no longer owed is no longer a cost, so an expense on credit shrinks to the part that was paid. */
+export function cancelPayable(context: WriteContext, id: string, reason: string): void {
+  const { remainingAmount, ...payable } = getOpenPayable(context, id);
+  saveRecord(context, 'payable', { ...payable, cancelled: true, cancelReason: reason });
+  addAuditEntry(context, 'payable.cancelled', id, { reason });
+
+  const expense = findExpense(context, payable);
+  if (!expense) return;
+  const paidAmount = payable.amount - remainingAmount;
+  if (paidAmount === 0) voidTransaction(context, expense.id, reason);
+  else editTransaction(context, expense.id, { amount: paidAmount });
+}
+
+function findNextSettlementId({ database }: WriteContext, payableId: string): string {
+  let reopenCount = 0;
+  while (findRecord(database, 'transaction', deriveSettlementId(payableId, reopenCount))) reopenCount += 1;
+  return deriveSettlementId(payableId, reopenCount);
+}
+
+/** Posts an expense, or a supplier payment when an expense on credit has already counted the cost. */
+export function payPayable(
+  context: WriteContext,
+  { payableId, amount, method, category }: PayablePayment,
+): Transaction {
+  const { remainingAmount, expenseTransactionId, supplierName } = getOpenPayable(context, payableId);
+  if (amount > remainingAmount)
+    throw new RangeError(`amount must not exceed the remaining ${remainingAmount}, got ${amount}`);
+  const isAlreadyCounted = expenseTransactionId !== null;
+  return createTransaction(context, {
+    id: amount === remainingAmount ? findNextSettlementId(context, payableId) : context.createId(),
+    kind: isAlreadyCounted ? 'supplier_payment' : 'expense',
+    category: isAlreadyCounted ? '' : category,
+    note: supplierName,
+    amount,
+    method,
+    payableId,
+  });
+}
