@@ -11,12 +11,12 @@ export interface ToastAction {
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
-export function showToast(message: string, action?: ToastAction): void {
+export function showToast(message: string, action?: ToastAction, secondaryAction?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'success',
     text1: message,
-    props: { action },
+    props: { action, secondaryAction },
     visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }

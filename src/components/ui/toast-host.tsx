@@ -11,25 +11,29 @@ import { Icon } from './icon';
 import { ContentColumn, Row } from './layout';
 import { Text } from './text';
 
-type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+type ToastParams = ToastConfigParams<{ action?: ToastAction; secondaryAction?: ToastAction }>;
 
 /** Toasts are dark in both schemes, to stand out from the cards beneath them. */
 const TOAST_THEME = createTheme('dark', 'blue');
 /** Clears the tab bar with a floating button above it, and a page's pinned buttons. */
 const BOTTOM_CLEARANCE = 144;
 
-function ToastCard({ type, text1, props: { action } }: ToastParams): ReactNode {
+function ToastButton({ label, onPress }: ToastAction): ReactNode {
+  function runAction(): void {
+    hideToast();
+    onPress();
+  }
+
+  return <Button variant="plain" label={label} onPress={runAction} />;
+}
+
+function ToastCard({ type, text1, props: { action, secondaryAction } }: ToastParams): ReactNode {
   const styles = useStyles();
   const isError = type === 'error';
 
-  function runAction(): void {
-    hideToast();
-    action?.onPress();
-  }
-
   return (
     <ContentColumn>
-      <Row role={isError ? 'alert' : 'status'} gap="sm" style={styles.card}>
+      <Row role={isError ? 'alert' : 'status'} wrap={Boolean(secondaryAction)} style={styles.card}>
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
           color={isError ? 'negative' : 'positive'}
@@ -37,7 +41,10 @@ function ToastCard({ type, text1, props: { action } }: ToastParams): ReactNode {
         <Text variant="label" grow style={styles.message}>
           {text1}
         </Text>
-        {action && <Button variant="plain" label={action.label} onPress={runAction} />}
+        <Row justify="flex-end" style={secondaryAction && styles.actionLine}>
+          {secondaryAction && <ToastButton {...secondaryAction} />}
+          {action && <ToastButton {...action} />}
+        </Row>
       </Row>
     </ContentColumn>
   );
@@ -58,6 +65,7 @@ export function ToastHost(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   card: {
     minHeight: TOUCH_TARGET + SPACING.xs,
+    columnGap: SPACING.sm,
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
@@ -65,5 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inset,
     boxShadow: SHADOW.large,
   },
+  actionLine: { width: '100%', marginTop: -SPACING.md },
   message: { paddingVertical: SPACING.md, paddingRight: SPACING.sm },
 }));
