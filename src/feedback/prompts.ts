@@ -7,6 +7,8 @@ export interface PromptOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The current member confirms by entering their PIN, and `confirmLabel` is the hint of the PIN pad. */
+  needsPin?: boolean;
 }
 
 export interface Prompt extends PromptOptions {

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { isOwner } from '@/domain/permissions';
-import { answerPrompt, usePromptStore } from '@/feedback/prompts';
+import { answerPrompt, type Prompt, usePromptStore } from '@/feedback/prompts';
 import { useShop } from '@/hooks/use-shop';
 
 function OwnerPinApproval(): ReactNode {
@@ -39,13 +39,33 @@ function OwnerPinApproval(): ReactNode {
   );
 }
 
-export function PromptHost(): ReactNode {
+function refusePrompt(): void {
+  answerPrompt(null);
+}
+
+function PromptControls({ prompt }: { prompt: Prompt }): ReactNode {
   const { t } = useTranslation();
   const { member } = useShop();
+  const acceptPrompt = (): void => answerPrompt(member.id);
+
+  if (prompt.needsOwner && !isOwner(member)) return <OwnerPinApproval />;
+  if (prompt.needsPin)
+    return <MemberPinPad isCompact member={member} hint={prompt.confirmLabel} onAccepted={acceptPrompt} />;
+  return (
+    <Column gap="sm">
+      <Button
+        variant={prompt.isDestructive ? 'danger' : 'primary'}
+        label={prompt.confirmLabel}
+        onPress={acceptPrompt}
+      />
+      <Button variant="outline" label={prompt.cancelLabel ?? t('actions.cancel')} onPress={refusePrompt} />
+    </Column>
+  );
+}
+
+export function PromptHost(): ReactNode {
   const prompt = usePromptStore((state) => state.prompt);
   if (prompt === null) return null;
-
-  const refusePrompt = (): void => answerPrompt(null);
   return (
     <Sheet key={prompt.title} title={prompt.title} onClose={refusePrompt}>
       {prompt.needsOwner ? (
@@ -53,22 +73,7 @@ export function PromptHost(): ReactNode {
       ) : (
         <Text color="secondary">{prompt.message}</Text>
       )}
-      {prompt.needsOwner && !isOwner(member) ? (
-        <OwnerPinApproval />
-      ) : (
-        <Column gap="sm">
-          <Button
-            variant={prompt.isDestructive ? 'danger' : 'primary'}
-            label={prompt.confirmLabel}
-            onPress={() => answerPrompt(member.id)}
-          />
-          <Button
-            variant="outline"
-            label={prompt.cancelLabel ?? t('actions.cancel')}
-            onPress={refusePrompt}
-          />
-        </Column>
-      )}
+      <PromptControls prompt={prompt} />
     </Sheet>
   );
 }
