@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import Animated, {
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { formatCountdown } from '@/domain/countdown';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '@/domain/pin';
 import { getErrorMessage } from '@/feedback/error-message';
 import { playHaptic } from '@/feedback/haptics';
@@ -74,10 +74,7 @@ export function PinPad({ hint, onSubmit, getInitialLockoutMs = () => 0, isCompac
     setIsChecking(false);
   }
 
-  const error =
-    lockoutMs > 0
-      ? t('pin.locked', { time: dayjs.utc(Math.ceil(lockoutMs / 1000) * 1000).format('m:ss') })
-      : refusal;
+  const error = lockoutMs > 0 ? t('pin.locked', { time: formatCountdown(lockoutMs) }) : refusal;
   return (
     <Column gap="md" align="center">
       <Animated.View

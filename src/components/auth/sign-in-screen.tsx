@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 
 import { BrandIntro } from './brand-intro';
+import { CODE_FIELD_PROPS, CredentialMethodControl } from './credentials';
 import { useSignInForm } from './use-sign-in-form';
 
 export function SignInScreen(): ReactNode {
@@ -34,15 +34,7 @@ export function SignInScreen(): ReactNode {
     >
       <BrandIntro message={t('signIn.intro')} />
       <Card gap="lg">
-        <SegmentedControl
-          label={t('signIn.method')}
-          options={[
-            { value: 'password', label: t('signIn.methods.password'), icon: 'key-outline' },
-            { value: 'requestCode', label: t('signIn.methods.code'), icon: 'mail-outline' },
-          ]}
-          value={step === 'password' ? 'password' : 'requestCode'}
-          onChange={setStep}
-        />
+        <CredentialMethodControl label={t('signIn.method')} step={step} onChange={setStep} />
         <FormEmailField control={control} name="email" label={t('fields.email')} />
         {step === 'password' && (
           <FormTextField
@@ -60,10 +52,7 @@ export function SignInScreen(): ReactNode {
             <FormTextField
               control={control}
               name="code"
-              label={t('fields.code')}
-              inputMode="numeric"
-              autoComplete="one-time-code"
-              autoFocus
+              {...CODE_FIELD_PROPS}
               onSubmitEditing={() => submitForm()}
             />
           </>

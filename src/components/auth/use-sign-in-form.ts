@@ -2,37 +2,26 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type Control, useForm, useWatch } from 'react-hook-form';
-import { type InferType, object, string } from 'yup';
+import type { InferType } from 'yup';
 
 import { type AccountSession, sendCode } from '@/api/generated';
 import { emailRule } from '@/components/forms/rules';
 import { useRuntime, useSessionState } from '@/hooks/use-runtime';
-import { i18n } from '@/locales';
 import { signIn } from '@/runtime/account';
 
-type SignInStep = 'password' | 'requestCode' | 'enterCode';
+import { credentialSchema, type CredentialStep, getCredential } from './credentials';
 
-const schema = object({
-  step: string<SignInStep>().defined(),
-  email: emailRule,
-  password: string()
-    .defined()
-    .when('step', { is: 'password', then: (rule) => rule.required(i18n.t('validation.required')) }),
-  code: string()
-    .trim()
-    .defined()
-    .when('step', { is: 'enterCode', then: (rule) => rule.matches(/^\d{6}$/, i18n.t('validation.code')) }),
-});
+const schema = credentialSchema.shape({ email: emailRule });
 
 type SignInValues = InferType<typeof schema>;
 
 interface SignInForm {
   control: Control<SignInValues>;
-  step: SignInStep;
+  step: CredentialStep;
   email: string;
   isPending: boolean;
   error: Error | null;
-  setStep(step: SignInStep): void;
+  setStep(step: CredentialStep): void;
   submitForm(): void;
 }
 
@@ -56,8 +45,7 @@ export function useSignInForm(): SignInForm {
       form.setValue('code', '');
       form.setValue('step', 'enterCode');
     } else {
-      const secret = values.step === 'password' ? { password: values.password } : { code: values.code };
-      openNextScreen(await signIn(runtime, { email: values.email, ...secret }));
+      openNextScreen(await signIn(runtime, { email: values.email, ...getCredential(values) }));
     }
   }
 

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { diffFields } from '@/domain/field-diff';
 import { assertOwner } from '@/domain/permissions';
 import type { Business, Settings, StaffMember } from '@/domain/records';
 
@@ -37,4 +38,23 @@ export function updateSettings(
   const settings = saveRecord(context, 'settings', { ...getShop(context.database).settings, ...changes });
   addAuditEntry(context, 'settings.edited', settings.id, { fields: Object.keys(changes) });
   return settings;
+}
+
+export type BusinessDetails = Pick<Business, 'name' | 'type' | 'openingCash'> &
+  Pick<Settings, 'phone' | 'address'>;
+
+/** Saves only the records that change, so that it cannot supersede another device's edit of the other one. */
+export function updateBusinessDetails(
+  context: WriteContext,
+  { phone, address, ...businessFields }: BusinessDetails,
+): void {
+  assertOwner(context.actor);
+  const { business, settings } = getShop(context.database);
+  const settingsDiff = diffFields(settings, { phone, address });
+  if (settingsDiff.fields.length > 0) updateSettings(context, settingsDiff.after);
+
+  const businessDiff = diffFields(business, businessFields);
+  if (businessDiff.fields.length === 0) return;
+  saveRecord(context, 'business', { ...business, ...businessFields });
+  addAuditEntry(context, 'business.edited', business.id, businessDiff);
 }

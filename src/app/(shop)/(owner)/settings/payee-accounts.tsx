@@ -1,0 +1,1 @@
+export { PayeeAccountsScreen as default } from '@/components/settings/payee-accounts-screen';

@@ -1,0 +1,1 @@
+export { AddMemberScreen as default } from '@/components/settings/add-member-screen';
