@@ -1,5 +1,6 @@
 import type { WriteContext } from './context';
 import { refreshProjections } from './projections';
+import { evaluateAffectedReceipts } from './repositories/receipt-evaluation';
 
 export type ActionOrigin = Omit<WriteContext, 'actionId' | 'savedRecords'>;
 
@@ -8,6 +9,7 @@ export function runAction<Result>(origin: ActionOrigin, write: (context: WriteCo
   return origin.database.transaction(() => {
     const context: WriteContext = { ...origin, actionId: origin.createId(), savedRecords: [] };
     const result = write(context);
+    evaluateAffectedReceipts(context);
     refreshProjections(context.database);
     return result;
   });

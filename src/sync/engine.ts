@@ -44,6 +44,11 @@ export function startSyncEngine(
     if (!isServerUnreachable(error)) services.reportError(error);
   }
 
+  function handleImageError(error: unknown): void {
+    if (hasErrorCode(error, 'device_revoked')) void recordTask.request();
+    else reportUnexpectedError(error);
+  }
+
   async function runRecordSync(): Promise<void> {
     const outcome = await syncRecords(context);
     if (signal.aborted) return;
@@ -56,7 +61,7 @@ export function startSyncEngine(
   const recordTask = createRetryingTask({ run: runRecordSync, onError: handleSyncError, signal });
   const imageTask = createRetryingTask({
     run: () => uploadPendingImages(context),
-    onError: reportUnexpectedError,
+    onError: handleImageError,
     signal,
   });
 

@@ -4,8 +4,11 @@ import { refreshProjections } from '@/db/projections';
 import { storeRecords } from '@/db/record-store';
 import { getDeviceState, updateDeviceState } from '@/db/repositories/device-state';
 import { listPendingRecordIds } from '@/db/repositories/outbox';
+import { evaluateStaleReceipts } from '@/db/repositories/receipt-evaluation';
+import { findStaleReceiptId, markStaleReceipts } from '@/db/repositories/stale-receipts';
 import { type Entity, type RecordByEntity, WRITABLE_ENTITIES } from '@/domain/records';
 
+import { performBackgroundAction } from './background-action';
 import type { SyncContext } from './context';
 import { applyRetentionBatch } from './retention';
 
@@ -34,11 +37,21 @@ function applyPage(
   return database.transaction(() => {
     for (const entity of PULLED_ENTITIES) storePulledRecords(database, entity, changes[entity]);
     const expiredImageIds = changes.retentionBatch.flatMap((batch) => applyRetentionBatch(database, batch));
-    const isRestoring = remainingCount > 0 && getDeviceState(database).isRestoring;
+    const wasRestoring = getDeviceState(database).isRestoring;
+    // The devices that wrote the restored records have already evaluated them.
+    if (!wasRestoring) markStaleReceipts(database, changes);
+    const isRestoring = wasRestoring && remainingCount > 0;
     if (!isRestoring) refreshProjections(database);
     updateDeviceState(database, { pullCursor: cursor, isRestoring, lastSyncAt: serverTime });
     return expiredImageIds;
   });
+}
+
+/** Waits for pending receipts, whose conflicts the server decides; the sync that pushes them ends here too. */
+function evaluatePulledChanges(context: SyncContext): void {
+  const { database } = context;
+  if (findStaleReceiptId(database) !== null && listPendingRecordIds(database, 'receipt').size === 0)
+    performBackgroundAction(context, evaluateStaleReceipts);
 }
 
 export async function pullRemoteChanges(context: SyncContext): Promise<void> {
@@ -61,4 +74,5 @@ export async function pullRemoteChanges(context: SyncContext): Promise<void> {
     if (pageRecordCount > 0 || isRestoring) context.publishChanges();
     await Promise.all(expiredImageIds.map((imageId) => services.files.deleteImage(imageId)));
   } while (remainingCount > 0);
+  evaluatePulledChanges(context);
 }

@@ -1,17 +1,14 @@
 import { listRecords } from '@/db/record-store';
 import { updateDeviceState } from '@/db/repositories/device-state';
 import { enqueueRecords, requeueRejectedEntries, toOutboxPayload } from '@/db/repositories/outbox';
-import { getShop } from '@/db/repositories/shop';
-import { isOwner } from '@/domain/permissions';
 import { WRITABLE_ENTITIES } from '@/domain/records';
 
+import { getBackgroundActor } from './background-action';
 import type { SyncContext } from './context';
 
 /** After the server was restored from a backup: queues every local record again and restarts the pull. */
 export function requeueAllRecords({ database, services }: SyncContext): void {
-  const owner = getShop(database).members.find((member) => isOwner(member) && member.active);
-  if (!owner) throw new Error('the business has no active member with role "owner"');
-  const origin = { actionId: services.crypto.createId(), actorId: owner.id };
+  const origin = { actionId: services.crypto.createId(), actorId: getBackgroundActor(database).id };
   database.transaction(() => {
     for (const entity of WRITABLE_ENTITIES) {
       enqueueRecords(

@@ -15,7 +15,9 @@ CREATE TABLE `device_state` (
 CREATE TABLE `image_uploads` (
 	`image_id` text PRIMARY KEY NOT NULL,
 	`receipt_id` text NOT NULL,
-	`action_id` text NOT NULL
+	`action_id` text NOT NULL,
+	`stage` text DEFAULT 'upload' NOT NULL,
+	`failure_count` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `outbox` (
@@ -93,9 +95,21 @@ CREATE TABLE `payable_balances` (
 );
 --> statement-breakpoint
 CREATE INDEX `payable_balances_by_open_amount` ON `payable_balances` (`open_amount`);--> statement-breakpoint
+CREATE TABLE `receipt_keys` (
+	`receipt_id` text NOT NULL,
+	`duplicate_key` text NOT NULL,
+	PRIMARY KEY(`receipt_id`, `duplicate_key`)
+);
+--> statement-breakpoint
+CREATE INDEX `receipt_keys_by_key` ON `receipt_keys` (`duplicate_key`);--> statement-breakpoint
 CREATE TABLE `stale_customers` (
 	`customer_id` text PRIMARY KEY NOT NULL,
 	`balance_change` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stale_receipts` (
+	`receipt_id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `audit_entries` (
@@ -205,6 +219,7 @@ CREATE TABLE `payables` (
 --> statement-breakpoint
 CREATE INDEX `payables_by_due_date` ON `payables` (`due_date`,`id`);--> statement-breakpoint
 CREATE INDEX `payables_by_expense` ON `payables` (`expense_transaction_id`);--> statement-breakpoint
+CREATE INDEX `payables_by_receipt` ON `payables` (`receipt_id`);--> statement-breakpoint
 CREATE TABLE `receipts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -234,8 +249,8 @@ CREATE TABLE `receipts` (
 --> statement-breakpoint
 CREATE INDEX `receipts_by_time` ON `receipts` (`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `receipts_by_status` ON `receipts` (`status`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `receipts_by_transaction` ON `receipts` (`matched_transaction_id`);--> statement-breakpoint
-CREATE INDEX `receipts_by_duplicate_key` ON `receipts` (`duplicate_key`);--> statement-breakpoint
+CREATE INDEX `receipts_by_transaction` ON `receipts` (`matched_transaction_id`,`status`);--> statement-breakpoint
+CREATE INDEX `receipts_by_original` ON `receipts` (`duplicate_of_id`);--> statement-breakpoint
 CREATE INDEX `receipts_by_image_hash` ON `receipts` (`image_hash`);--> statement-breakpoint
 CREATE TABLE `review_items` (
 	`id` text PRIMARY KEY NOT NULL,

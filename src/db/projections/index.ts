@@ -7,6 +7,7 @@ import { markStaleCustomers, refreshCustomerSummaries } from './customer-summari
 import { updateDailySaleTotals } from './daily-sale-totals';
 import { updateDailyTotals } from './daily-totals';
 import { updatePayableBalances } from './payable-balances';
+import { updateReceiptKeys } from './receipt-keys';
 import type { RecordDiff } from './record-diff';
 
 const UPDATERS: { [E in Entity]?: (database: Database, diff: RecordDiff<RecordByEntity[E]>) => void } = {
@@ -35,6 +36,7 @@ const UPDATERS: { [E in Entity]?: (database: Database, diff: RecordDiff<RecordBy
       owedAmount: cancelled ? 0 : amount,
     }));
   },
+  receipt: updateReceiptKeys,
   cashMovement: (database, diff) => {
     updateCashBalance(database, diff, (movement) => (movement.voided ? 0 : movement.amount));
   },

@@ -1,12 +1,39 @@
-import { eq } from 'drizzle-orm';
+import { eq, ne, sql } from 'drizzle-orm';
 
+import type { Receipt } from '@/domain/records';
+
+import type { WriteContext } from '../context';
 import type { Database } from '../database';
 import { imageUploads } from '../schema';
 
 export type ImageUpload = typeof imageUploads.$inferSelect;
 
+/** Queues the receipt's current image for upload and extraction, in place of any earlier one. */
+export function enqueueImageUpload({ database, actionId }: WriteContext, { id, imageId }: Receipt): void {
+  database.delete(imageUploads).where(eq(imageUploads.receiptId, id)).run();
+  database.insert(imageUploads).values({ imageId, receiptId: id, actionId }).run();
+}
+
+/** Returns the uploads to work on, in the order of scanning, with those that have failed last. */
 export function listImageUploads(database: Database): ImageUpload[] {
-  return database.select().from(imageUploads).all();
+  return database
+    .select()
+    .from(imageUploads)
+    .where(ne(imageUploads.stage, 'refused'))
+    .orderBy(imageUploads.failureCount, sql`rowid`)
+    .all();
+}
+
+export function findImageUpload(database: Database, imageId: string): ImageUpload | null {
+  return database.select().from(imageUploads).where(eq(imageUploads.imageId, imageId)).get() ?? null;
+}
+
+export function updateImageUpload(
+  database: Database,
+  imageId: string,
+  changes: Partial<Pick<ImageUpload, 'stage' | 'failureCount'>>,
+): void {
+  database.update(imageUploads).set(changes).where(eq(imageUploads.imageId, imageId)).run();
 }
 
 export function deleteImageUpload(database: Database, imageId: string): void {

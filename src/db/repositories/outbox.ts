@@ -74,7 +74,10 @@ export function requeueRejectedEntries(database: Database): void {
 export function countUnsyncedActions(database: Database): { pendingCount: number; rejectedCount: number } {
   const pendingActions = union(
     database.select({ actionId: outbox.actionId }).from(outbox).where(isNull(outbox.rejectionCode)),
-    database.select({ actionId: imageUploads.actionId }).from(imageUploads),
+    database
+      .select({ actionId: imageUploads.actionId })
+      .from(imageUploads)
+      .where(eq(imageUploads.stage, 'upload')),
   ).as('pending_actions');
   const pending = database.select({ actionCount: count() }).from(pendingActions).get();
   const rejected = database

@@ -37,11 +37,14 @@ export const outbox = sqliteTable(
   (table) => [index('outbox_by_record').on(table.recordId)],
 );
 
-/** Receipt photos that exist only on this device. */
+/** Receipt photos that have yet to be uploaded and read. */
 export const imageUploads = sqliteTable('image_uploads', {
   imageId: text().primaryKey(),
   receiptId: text().notNull(),
   actionId: text().notNull(),
+  /** The next step; `refused` has none until a member retries. */
+  stage: text().$type<'upload' | 'extraction' | 'refused'>().notNull().default('upload'),
+  failureCount: integer().notNull().default(0),
 });
 
 export const pinAttempts = sqliteTable('pin_attempts', {

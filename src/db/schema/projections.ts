@@ -92,3 +92,19 @@ export const payableBalances = sqliteTable(
   },
   (table) => [index('payable_balances_by_open_amount').on(table.openAmount)],
 );
+
+/** Every duplicate key of every receipt; the record itself holds only the main one. */
+export const receiptKeys = sqliteTable(
+  'receipt_keys',
+  { receiptId: text().notNull(), duplicateKey: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.receiptId, table.duplicateKey] }),
+    index('receipt_keys_by_key').on(table.duplicateKey),
+  ],
+);
+
+/** Receipts whose status must be evaluated again. */
+export const staleReceipts = sqliteTable('stale_receipts', {
+  receiptId: text().primaryKey(),
+  createdAt: integer().notNull(),
+});

@@ -135,8 +135,8 @@ export const receipts = sqliteTable(
   (table) => [
     index('receipts_by_time').on(table.createdAt, table.id),
     index('receipts_by_status').on(table.status, table.createdAt, table.id),
-    index('receipts_by_transaction').on(table.matchedTransactionId),
-    index('receipts_by_duplicate_key').on(table.duplicateKey),
+    index('receipts_by_transaction').on(table.matchedTransactionId, table.status),
+    index('receipts_by_original').on(table.duplicateOfId),
     index('receipts_by_image_hash').on(table.imageHash),
   ],
 );
@@ -159,6 +159,7 @@ export const payables = sqliteTable(
   (table) => [
     index('payables_by_due_date').on(table.dueDate, table.id),
     index('payables_by_expense').on(table.expenseTransactionId),
+    index('payables_by_receipt').on(table.receiptId),
   ],
 );
 
