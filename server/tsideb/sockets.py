@@ -1,5 +1,6 @@
 """Configures the Socket.IO server for devices and tills."""
 
+import logging
 from typing import Literal
 
 from flask import Flask
@@ -29,6 +30,9 @@ def configure_sockets(app: Flask, config: Config) -> None:
         channel=get_channel_name(redis_url),
         transports=["websocket"],
         cors_allowed_origins=is_origin_allowed,
+        # Without these, both libraries add handlers that bypass the redacting formatter.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         # A till's sales are then stored one at a time, in the order in which it sent them.
         async_handlers=False,

@@ -17,7 +17,7 @@ from tsideb.app import create_app
 from tsideb.config import Config
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
-ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
+ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql://127.0.0.1:5432/postgres")
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/1")
 PORT_RANGE = range(5100, 5200)
 TIMEOUT_SECONDS = 60

@@ -5,12 +5,17 @@ from contextlib import contextmanager
 from itertools import count
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from tsideb.businesses.models import Business
 from tsideb.clock import get_time_ms
 from tsideb.database import db
 from tsideb.errors import ApiError, ErrorCode
 from tsideb.sync import live
 from tsideb.sync.models import AnyRecordRow, RecordRow, RecordT
+
+# FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
+LOCK_QUERY = select(Business).filter_by(id=bindparam("id")).with_for_update(key_share=True)
 
 
 class ChangeSet:
@@ -47,7 +52,7 @@ def change_business(business_id: UUID, announce: bool = True) -> Iterator[Change
     """
     # Rows that were read before the lock may be stale.
     db.session.expire_all()
-    business = db.session.get(Business, business_id, with_for_update={"key_share": True})
+    business = db.session.scalar(LOCK_QUERY, {"id": business_id})
     if business is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED, f"business {business_id} was deleted")
     changes = ChangeSet(business)

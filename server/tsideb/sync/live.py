@@ -3,11 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tsideb.businesses.models import DeviceRow
 from tsideb.database import db
 from tsideb.extensions import socketio
+
+LINKED_DEVICES_QUERY = select(DeviceRow.id).filter_by(business_id=bindparam("business_id"), revoked=False)
 
 
 def get_room_name(device_id: UUID) -> str:
@@ -15,7 +17,7 @@ def get_room_name(device_id: UUID) -> str:
 
 
 def list_linked_device_ids(business_id: UUID) -> Sequence[UUID]:
-    return db.session.scalars(select(DeviceRow.id).filter_by(business_id=business_id, revoked=False)).all()
+    return db.session.scalars(LINKED_DEVICES_QUERY, {"business_id": business_id}).all()
 
 
 def announce_revision(device_ids: Sequence[UUID]) -> None:

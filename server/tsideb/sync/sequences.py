@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, insert
+from sqlalchemy import bindparam, delete, insert, select
 
 from tsideb.auth.tokens import DeviceClaims
 from tsideb.clock import DAY_MS, get_time_ms
@@ -14,12 +14,15 @@ from tsideb.sync.schemas import PushResult
 # An older replay still duplicates nothing, because its record has the same id.
 RESULT_LIFETIME_MS = 90 * DAY_MS
 
+RESULTS_QUERY = (
+    select(ProcessedSequence)
+    .filter_by(business_id=bindparam("business_id"), device_id=bindparam("device_id"))
+    .where(ProcessedSequence.sequence.in_(bindparam("sequences")))
+)
+
 
 def load_results(device: DeviceClaims, sequences: Sequence[int]) -> dict[int, PushResult]:
-    query = ProcessedSequence.select_rows(device.business_id).where(
-        ProcessedSequence.device_id == device.device_id, ProcessedSequence.sequence.in_(sequences)
-    )
-    rows = db.session.scalars(query)
+    rows = db.session.scalars(RESULTS_QUERY, {**device.model_dump(), "sequences": sequences})
     return {row.sequence: PushResult.model_validate(row, from_attributes=True) for row in rows}
 
 
