@@ -13,7 +13,7 @@ import { i18n } from '@/locales';
 
 import { getStatusBadge, KIND_APPEARANCES } from './entry-appearance';
 
-function describeItems({ items }: Entry): string | undefined {
+export function describeItems({ items }: Entry): string | undefined {
   const name = items[0]?.name;
   return items.length > 1 ? i18n.t('entry.moreItems', { name, count: items.length - 1 }) : name;
 }
