@@ -12,8 +12,13 @@ import { useServices } from '@/hooks/use-runtime';
 
 import type { CustomerValues } from './customer-schema';
 
+interface ContactFieldsProps {
+  form: UseFormReturn<CustomerValues>;
+  autoFocus?: boolean;
+}
+
 /** The fields that every member may fill in, by hand or from the phone's contacts. */
-export function ContactFields({ form }: { form: UseFormReturn<CustomerValues> }): ReactNode {
+export function ContactFields({ form, autoFocus }: ContactFieldsProps): ReactNode {
   const { t } = useTranslation(['customers', 'common']);
   const { pickers, sharing } = useServices();
   const { control, setValue } = form;
@@ -39,7 +44,13 @@ export function ContactFields({ form }: { form: UseFormReturn<CustomerValues> })
       {outcome === 'denied' && (
         <Button variant="outline" label={t('contacts.openSettings')} onPress={sharing.openAppSettings} />
       )}
-      <FormTextField control={control} name="name" label={t('form.name')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        autoCapitalize="words"
+        autoFocus={autoFocus}
+      />
       <FormPhoneField control={control} name="phone" label={t('form.phone')} isOptional />
       <FormTextField
         control={control}

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { Tone } from '@/constants/theme';
-import { formatAmount } from '@/domain/money';
+import { formatAmount, formatAmountDigits } from '@/domain/money';
 import { formatPhone } from '@/domain/phone';
 import type { Customer } from '@/domain/records';
 import { i18n } from '@/locales';
@@ -26,7 +26,17 @@ export function describeBalance(balance: number): string {
   });
 }
 
-/** The phone and note, which distinguish customers who share a name. */
-export function describeCustomer({ phoneE164, note }: Customer): string {
-  return compact([phoneE164 && formatPhone(phoneE164), note]).join(' · ');
+/** Formats as "Bal. 900.00" or "Adv. 100.00". */
+export function describeRunningBalance(balance: number): string {
+  const key = balance < 0 ? 'customers:ledger.runningAdvance' : 'customers:ledger.runningBalance';
+  return i18n.t(key, { amount: formatAmountDigits(balance) });
+}
+
+/** The details that distinguish customers who share a name. */
+export function describeCustomer({ archived, phoneE164, note }: Customer): string {
+  return compact([
+    archived && i18n.t('customers:filters.archived'),
+    phoneE164 && formatPhone(phoneE164),
+    note,
+  ]).join(' · ');
 }

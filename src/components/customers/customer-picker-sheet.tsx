@@ -19,7 +19,7 @@ import { useShop } from '@/hooks/use-shop';
 
 import { ContactFields } from './contact-fields';
 import { CustomerRow } from './customer-row';
-import { customerSchema, EMPTY_CUSTOMER_VALUES, parseCustomerValues } from './customer-schema';
+import { customerSchema, EMPTY_CUSTOMER_VALUES } from './customer-schema';
 import { useCreateCustomer } from './use-create-customer';
 
 interface NewCustomerFormProps {
@@ -38,13 +38,12 @@ function NewCustomerForm({ search, onSaved, onCancel }: NewCustomerFormProps): R
     defaultValues: { ...EMPTY_CUSTOMER_VALUES, ...searchValues },
   });
   const createCustomer = useCreateCustomer((customer) => onSaved(customer.id));
-  const submitForm = form.handleSubmit((values) => createCustomer(parseCustomerValues(values)));
   return (
     <ContentColumn gap="lg">
       <ContactFields form={form} />
       <Row gap="sm">
         <Button size="large" variant="outline" label={t('common:actions.back')} onPress={onCancel} />
-        <Button size="large" grow label={t('form.save', terms)} onPress={submitForm} />
+        <Button size="large" grow label={t('form.save', terms)} onPress={form.handleSubmit(createCustomer)} />
       </Row>
     </ContentColumn>
   );

@@ -25,9 +25,7 @@ export function CustomerRow({ account, onPress }: CustomerRowProps): ReactNode {
     <ItemRow
       leading={<Avatar name={account.name} tone={account.archived ? 'neutral' : 'accent'} />}
       title={account.name}
-      caption={[account.archived && t('filters.archived'), describeCustomer(account)]
-        .filter(Boolean)
-        .join(' · ')}
+      caption={describeCustomer(account)}
       onPress={onPress}
       trailing={
         <>

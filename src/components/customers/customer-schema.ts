@@ -14,7 +14,7 @@ import { formatPhone, parseBhutanPhone } from '@/domain/phone';
 import type { Customer } from '@/domain/records';
 import { i18n } from '@/locales';
 
-const MAX_PAYMENT_TERM_DAYS = 365;
+const MAX_PAYMENT_TERM_DAYS = 3650;
 
 export const customerSchema = object({
   name: createRequiredTextRule(MAX_LENGTH.name),

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { CustomerAccount } from '@/db/repositories/customer-accounts';
-import { createCustomer, findLikelyDuplicate, type NewCustomer } from '@/db/repositories/customers';
+import { createCustomer, findLikelyDuplicate } from '@/db/repositories/customers';
 import type { Customer } from '@/domain/records';
 import { requestConfirmation } from '@/feedback/prompts';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
@@ -9,13 +9,10 @@ import { useReadContext } from '@/hooks/use-local-query';
 import { i18n } from '@/locales';
 
 import { describeBalance, describeCustomer } from './customer-labels';
+import { type CustomerValues, parseCustomerValues } from './customer-schema';
 
 function confirmDuplicate(duplicate: CustomerAccount): Promise<boolean> {
-  const details = compact([
-    describeCustomer(duplicate),
-    describeBalance(duplicate.balance),
-    duplicate.archived && i18n.t('customers:filters.archived'),
-  ]);
+  const details = compact([describeCustomer(duplicate), describeBalance(duplicate.balance)]);
   return requestConfirmation({
     title: i18n.t('customers:duplicate.title'),
     message: i18n.t('customers:duplicate.message', { name: duplicate.name, details: details.join(' · ') }),
@@ -26,10 +23,11 @@ function confirmDuplicate(duplicate: CustomerAccount): Promise<boolean> {
 /** Returns a function that saves a new customer, after a confirmation when a likely duplicate exists. */
 export function useCreateCustomer(
   onSaved: (customer: Customer) => void,
-): (fields: NewCustomer) => Promise<void> {
+): (values: CustomerValues) => Promise<void> {
   const getContext = useReadContext();
   const saveCustomer = useLocalMutation(createCustomer, onSaved);
-  return async (fields) => {
+  return async (values) => {
+    const fields = parseCustomerValues(values);
     const duplicate = findLikelyDuplicate(getContext(), fields);
     if (duplicate === null || (await confirmDuplicate(duplicate))) saveCustomer(fields);
   };

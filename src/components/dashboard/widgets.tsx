@@ -1,5 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import { AdvancesHeldWidget } from '@/components/customers/advances-held-widget';
+import { AgeingWidget } from '@/components/customers/ageing-widget';
 import { DueThisWeekWidget } from '@/components/payables/due-this-week-widget';
 import { PayablesDueWidget } from '@/components/payables/payables-due-widget';
 import type { WidgetName } from '@/constants/business-types';
@@ -8,6 +10,8 @@ import { useShop } from '@/hooks/use-shop';
 /** A widget that shows history or other members is the owner's. One with nothing to show renders nothing. */
 const WIDGETS: Partial<Record<WidgetName, { Widget: ComponentType; isForStaff?: boolean }>> = {
   payablesDue: { Widget: PayablesDueWidget },
+  ageing: { Widget: AgeingWidget },
+  advancesHeld: { Widget: AdvancesHeldWidget, isForStaff: true },
   dueThisWeek: { Widget: DueThisWeekWidget },
 };
 

@@ -1,0 +1,1 @@
+export { RepaymentScreen as default } from '@/components/repayments/repayment-screen';

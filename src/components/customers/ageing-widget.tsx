@@ -1,0 +1,34 @@
+import { sum } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackedBar } from '@/components/charts/stacked-bar';
+import { Card, Section } from '@/components/ui/card';
+import { getAgeing } from '@/db/repositories/receivables';
+import { useLocalQuery } from '@/hooks/use-local-query';
+import { useTheme } from '@/hooks/use-theme';
+
+export function AgeingWidget(): ReactNode {
+  const { t } = useTranslation('customers');
+  const { colors } = useTheme();
+  const { data: ageing } = useLocalQuery(['ageing'], getAgeing);
+  if (ageing === undefined || sum(Object.values(ageing)) === 0) return null;
+  return (
+    <Section
+      title={t('ageing.title')}
+      action={{ label: t('reminders.title'), onPress: () => router.push('/reminders') }}
+    >
+      <Card>
+        <StackedBar
+          segments={[
+            { label: t('ageing.notDue'), amount: ageing.notDue, color: colors.accent },
+            { label: t('ageing.upTo30Days'), amount: ageing.upTo30Days, color: colors.warning },
+            { label: t('ageing.upTo60Days'), amount: ageing.upTo60Days, color: colors.negative },
+            { label: t('ageing.over60Days'), amount: ageing.over60Days, color: colors.text },
+          ]}
+        />
+      </Card>
+    </Section>
+  );
+}
