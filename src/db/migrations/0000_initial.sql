@@ -68,6 +68,12 @@ CREATE TABLE `daily_sale_totals` (
 	PRIMARY KEY(`dimension`, `date`, `subject`, `unit`)
 );
 --> statement-breakpoint
+CREATE TABLE `daily_search_terms` (
+	`date` text PRIMARY KEY NOT NULL,
+	`tags` text NOT NULL,
+	`texts` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `daily_totals` (
 	`date` text NOT NULL,
 	`kind` text NOT NULL,

@@ -5,6 +5,7 @@ import type { Database } from '../database';
 import { updateCashBalance } from './cash-balance';
 import { markStaleCustomers, refreshCustomerSummaries } from './customer-summaries';
 import { updateDailySaleTotals } from './daily-sale-totals';
+import { updateDailySearchTerms } from './daily-search-terms';
 import { updateDailyTotals } from './daily-totals';
 import { updatePayableBalances } from './payable-balances';
 import { updateReceiptKeys } from './receipt-keys';
@@ -19,6 +20,7 @@ const UPDATERS: { [E in Entity]?: (database: Database, diff: RecordDiff<RecordBy
   },
   transaction: (database, diff) => {
     updateDailyTotals(database, diff);
+    updateDailySearchTerms(database, diff);
     updateDailySaleTotals(database, diff);
     updateCashBalance(database, diff, getCashEffect);
     updatePayableBalances(database, diff, ({ payableId, amount, voided }) => ({

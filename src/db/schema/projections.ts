@@ -34,6 +34,13 @@ export const dailySaleTotals = sqliteTable(
   (table) => [primaryKey({ columns: [table.dimension, table.date, table.subject, table.unit] })],
 );
 
+/** The distinct values in each date's transactions, so that a search reads only the dates that can match. */
+export const dailySearchTerms = sqliteTable('daily_search_terms', {
+  date: text().primaryKey(),
+  tags: text().notNull(),
+  texts: text().notNull(),
+});
+
 /** One row: the cash on hand. */
 export const cashBalance = sqliteTable('cash_balance', {
   id: integer().primaryKey(),
