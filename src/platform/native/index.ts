@@ -1,5 +1,4 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import * as Sentry from '@sentry/react-native';
 import * as Device from 'expo-device';
 
 import { MAX_LENGTH } from '@/domain/limits';
@@ -7,6 +6,7 @@ import { i18n } from '@/locales';
 
 import type { PlatformServices } from '../services';
 import { createConnectivityService } from './connectivity';
+import { reportError } from './crash-reporting';
 import { cryptoService } from './crypto';
 import { openEncryptedDatabase } from './database';
 import { DatePicker } from './date-picker';
@@ -32,7 +32,7 @@ export function createNativeServices(): PlatformServices {
     systemClock,
     files: fileService,
     connectivity: createConnectivityService(),
-    reportError: (error) => Sentry.captureException(error),
+    reportError,
     pickers: pickerService,
     sharing: sharingService,
     DatePicker,
