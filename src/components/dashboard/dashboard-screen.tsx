@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RetentionNotice } from '@/components/export/retention-notice';
 import { ItemRow, RowGroup } from '@/components/ui/item-row';
 import { Page } from '@/components/ui/page';
 import { useReviewCount } from '@/hooks/use-review-count';
@@ -36,6 +37,7 @@ export function DashboardScreen(): ReactNode {
       <FiguresCard />
       <QuickActions />
       <ReviewAlert />
+      <RetentionNotice linksToExport />
       {isOwner && <FirstRunChecklist />}
       <Widgets />
       <TodayEntries />
