@@ -15,7 +15,7 @@ from tsideb.extraction.fields.times import find_time
 from tsideb.extraction.layout import Page
 from tsideb.extraction.schemas import PaymentState, ReceiptKind
 from tsideb.extraction.system_text import remove_system_text
-from tsideb.extraction.text_boxes import TextBox
+from tsideb.extraction.text_boxes import TextBox, TextRegion
 from tsideb.extraction.vocabulary import KEYWORDS, has_keyword
 
 CERTAIN_CONFIDENCE = 0.7
@@ -36,6 +36,9 @@ class FieldCandidates:
         if self.kind != "paper" or not self.amounts or not dates:
             return False
         return min(compute_confidence(self.amounts), compute_confidence(dates)) >= CERTAIN_CONFIDENCE
+
+    def list_text_regions(self) -> list[TextRegion]:
+        return [ranking[0].box.region for ranking in self.texts.values() if ranking]
 
     def list_unconfirmed_boxes(self) -> list[TextBox]:
         """Return the box of each field's winner, unless other text corroborates it."""

@@ -30,9 +30,9 @@ def extract_receipt(data: bytes) -> Extraction:
     pixels = preprocess_image(load_image(data))
     regions = recognize_text(pixels)
     candidates = extract_fields(analyze_layout(regions), today)
-    # With total and date certain, a bill lacks only its number and time, which are printed near the date.
-    date_region = candidates.texts["date"][0].box.region if candidates.is_certain_bill() else None
-    regions = read_deferred_regions(pixels, regions, near=date_region)
+    # With its total and date certain, a bill can only lack details that are printed next to each other.
+    anchor_regions = candidates.list_text_regions() if candidates.is_certain_bill() else regions
+    regions = read_deferred_regions(pixels, regions, anchor_regions)
     candidates = extract_fields(analyze_layout(regions), today)
     regions = reread_doubtful_regions(pixels, regions, candidates.list_unconfirmed_boxes())
     candidates = extract_fields(analyze_layout(regions), today)

@@ -11,7 +11,11 @@ from PIL import Image
 from tsideb.extraction.ocr_engine import LINE_HEIGHT, Corners
 
 MAX_WORKING_PIXEL_COUNT = 7_000_000
+MAX_WORKING_SIDE_LENGTH = 8000
 MAX_LINE_WIDTH = 1600
+CONTRAST_WINDOW_SIZE = 25
+TARGET_CONTRAST = 160
+MAX_CONTRAST_GAIN = 4
 
 
 @dataclass(frozen=True)
@@ -27,8 +31,18 @@ class CropStyle:
 
 def preprocess_image(image: Image.Image) -> MatLike:
     """Return greyscale pixels, at most MAX_WORKING_PIXEL_COUNT of them."""
-    reduction_factor = math.ceil(math.sqrt(image.width * image.height / MAX_WORKING_PIXEL_COUNT))
+    area_factor = math.sqrt(image.width * image.height / MAX_WORKING_PIXEL_COUNT)
+    reduction_factor = math.ceil(max(area_factor, max(image.size) / MAX_WORKING_SIDE_LENGTH))
     return np.asarray(image.convert("L").reduce(reduction_factor))
+
+
+def raise_local_contrast(pixels: MatLike) -> MatLike:
+    """Amplify small differences from the local background, as under glare or in faded print."""
+    window = np.ones((CONTRAST_WINDOW_SIZE, CONTRAST_WINDOW_SIZE), np.uint8)
+    contrast = cv2.blur(cv2.morphologyEx(pixels, cv2.MORPH_GRADIENT, window), window.shape)
+    gain = np.clip(TARGET_CONTRAST / np.maximum(contrast, 1), 1, MAX_CONTRAST_GAIN)
+    background = cv2.medianBlur(pixels, CONTRAST_WINDOW_SIZE).astype(np.float32)
+    return np.asarray(np.clip(background + (pixels - background) * gain, 0, 255), np.uint8)
 
 
 def measure_line(corners: Corners) -> tuple[float, float]:

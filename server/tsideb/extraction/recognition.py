@@ -19,7 +19,7 @@ MAX_LINE_COUNT = 300
 DENSE_PAGE_COST = 125
 SECOND_READ_COST = 30
 MIN_DEFERRED_ASPECT_RATIO = 6
-NEIGHBOURHOOD_LINE_COUNT = 3
+MAX_ANCHOR_ROW_DISTANCE = 2
 CHARACTER_WIDTH = 15
 """Pixels of the crop. The model drops characters that are narrower."""
 WIDTH_SCALE_RANGE = (0.6, 1.2)
@@ -48,14 +48,17 @@ def recognize_text(pixels: MatLike) -> list[TextRegion]:
 
 
 def read_deferred_regions(
-    pixels: MatLike, regions: list[TextRegion], near: TextRegion | None
+    pixels: MatLike, regions: list[TextRegion], anchor_regions: list[TextRegion]
 ) -> list[TextRegion]:
-    """Read the UNREAD regions in the rows around `near`, or all of them if it is None."""
-    rows = [[box.region for box in row] for row in group_rows(regions)]
-    if near:
-        index = next(index for index, row in enumerate(rows) if near in row)
-        rows = rows[max(index - NEIGHBOURHOOD_LINE_COUNT, 0) : index + NEIGHBOURHOOD_LINE_COUNT + 1]
-    selected = {region for row in rows for region in row if region.reading is UNREAD}
+    """Read the UNREAD regions in the rows around `anchor_regions`."""
+    row_indexes = {box.region: index for index, row in enumerate(group_rows(regions)) for box in row}
+    anchor_indexes = {row_indexes[region] for region in anchor_regions}
+    selected = {
+        region
+        for region, row_index in row_indexes.items()
+        if region.reading is UNREAD
+        and any(abs(row_index - index) <= MAX_ANCHOR_ROW_DISTANCE for index in anchor_indexes)
+    }
     return _read_regions(pixels, regions, selected)
 
 
