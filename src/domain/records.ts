@@ -9,6 +9,14 @@ export type Device = Api.DeviceRecord;
 export type Customer = Api.CustomerRecord;
 export type Transaction = Api.TransactionRecord;
 export type TransactionKind = Transaction['kind'];
+export const TRANSACTION_KINDS: TransactionKind[] = [
+  'sale',
+  'credit_sale',
+  'repayment',
+  'expense',
+  'supplier_payment',
+  'write_off',
+];
 export type PaymentMethod = Transaction['method'];
 export const MONEY_METHODS = ['cash', 'bank', 'card'] as const satisfies PaymentMethod[];
 export const PAYMENT_METHODS = [...MONEY_METHODS, 'credit'] as const satisfies PaymentMethod[];

@@ -7,6 +7,8 @@ import { Column, Row } from '@/components/ui/layout';
 import { RADIUS } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
+import { Swatch } from './swatch';
+
 export interface BarSegment {
   label: string;
   amount: number;
@@ -32,7 +34,7 @@ export function StackedBar({ segments }: { segments: BarSegment[] }): ReactNode 
       <Column gap="sm">
         {segments.map(({ label, amount, color }) => (
           <Row key={label} gap="sm">
-            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <Swatch color={color} />
             <Column grow>
               <AmountLine label={label} amount={amount} color={amount === 0 ? 'muted' : 'text'} />
             </Column>
@@ -46,5 +48,4 @@ export function StackedBar({ segments }: { segments: BarSegment[] }): ReactNode 
 const useStyles = createStyles(({ colors }) => ({
   bar: { height: 12, gap: 2, borderRadius: RADIUS.pill, overflow: 'hidden', backgroundColor: colors.track },
   segment: { minWidth: 4 },
-  swatch: { width: 10, height: 10, borderRadius: RADIUS.pill },
 }));

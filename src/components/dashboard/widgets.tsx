@@ -4,11 +4,15 @@ import { AdvancesHeldWidget } from '@/components/customers/advances-held-widget'
 import { AgeingWidget } from '@/components/customers/ageing-widget';
 import { DueThisWeekWidget } from '@/components/payables/due-this-week-widget';
 import { PayablesDueWidget } from '@/components/payables/payables-due-widget';
+import { MethodSplitWidget } from '@/components/profit/method-split-widget';
+import { ProfitWidget } from '@/components/profit/profit-widget';
 import type { WidgetName } from '@/constants/business-types';
 import { useShop } from '@/hooks/use-shop';
 
 /** A widget that shows history or other members is the owner's. One with nothing to show renders nothing. */
 const WIDGETS: Partial<Record<WidgetName, { Widget: ComponentType; isForStaff?: boolean }>> = {
+  profit: { Widget: ProfitWidget },
+  methodSplit: { Widget: MethodSplitWidget, isForStaff: true },
   payablesDue: { Widget: PayablesDueWidget },
   ageing: { Widget: AgeingWidget },
   advancesHeld: { Widget: AdvancesHeldWidget, isForStaff: true },

@@ -2,7 +2,7 @@
 import { eq } from 'drizzle-orm';
 
 import { type LocalDate, moveToDate, toLocalDate } from '@/domain/dates';
-import { computeSurcharge, listAllowedMethods } from '@/domain/entry-correction';
+import { computeUnitemizedAmount, listAllowedMethods } from '@/domain/entry-correction';
 import { assertOwner, PermissionError } from '@/domain/permissions';
 import type { ReviewItem, Transaction } from '@/domain/records';
 
@@ -77,12 +77,9 @@ export function editEntry(context: WriteContext, correction: EntryCorrection): v
   const editedParts = parts.map((part) =>
     editPart(context, part, buildPartChanges(part, correction, context.now)),
   );
-  const mismatch = computeSurcharge(editedParts) - computeSurcharge(parts);
-  if (mismatch !== 0 && editedParts.some((part) => part.items.length > 0)) {
-    throw new RangeError(
-      `amounts must add up to the items less the discount, got a difference of ${mismatch}`,
-    );
-  }
+  const shortfall = -computeUnitemizedAmount(editedParts);
+  if (shortfall > 0)
+    throw new RangeError(`amounts must cover items less discount, got ${shortfall} too little`);
 }
 
 export function voidEntry(context: WriteContext, { id, reason }: ReasonedRequest): void {

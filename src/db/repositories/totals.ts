@@ -1,10 +1,9 @@
 import { between, type SQL } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
 
 import { type DateRange, toLocalDate } from '@/domain/dates';
-import { isExpenseKind, isRevenueKind } from '@/domain/effects';
+import { type KindTotals, sumKindTotals } from '@/domain/kind-totals';
 import { getVisibleSince } from '@/domain/permissions';
-import type { PaymentMethod, TransactionKind } from '@/domain/records';
+import { PAYMENT_METHODS, type PaymentMethod, type TransactionKind } from '@/domain/records';
 
 import { sumOrZero } from '../aggregates';
 import type { ReadContext } from '../context';
@@ -16,6 +15,10 @@ export interface MethodTotal {
   method: PaymentMethod;
   amount: number;
   entryCount: number;
+}
+
+export interface MethodKindTotals extends KindTotals {
+  method: PaymentMethod;
 }
 
 export interface TodayFigures {
@@ -41,12 +44,24 @@ export function sumByKindAndMethod(context: ReadContext, range: DateRange): Meth
     .all();
 }
 
-export function getTodayFigures(context: ReadContext): TodayFigures {
+function sumToday(context: ReadContext): MethodTotal[] {
   const today = toLocalDate(context.now);
-  const totals = sumByKindAndMethod(context, { startDate: today, endDate: today });
+  return sumByKindAndMethod(context, { startDate: today, endDate: today });
+}
+
+export function getTodayMethodTotals(context: ReadContext): MethodKindTotals[] {
+  const totals = sumToday(context);
+  return PAYMENT_METHODS.map((method) => ({
+    method,
+    ...sumKindTotals(totals.filter((total) => total.method === method)),
+  }));
+}
+
+export function getTodayFigures(context: ReadContext): TodayFigures {
+  const { revenue, expenses } = sumKindTotals(sumToday(context));
   return {
-    revenue: sumBy(totals, ({ kind, amount }) => (isRevenueKind(kind) ? amount : 0)),
-    expenses: sumBy(totals, ({ kind, amount }) => (isExpenseKind(kind) ? amount : 0)),
+    revenue,
+    expenses,
     cashOnHand: getCashOnHand(context.database),
     creditOutstanding: getCreditOutstanding(context.database),
   };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillStatusBadge } from '@/components/customers/bill-status-badge';
 import { AmountText } from '@/components/ui/amount-text';
 import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon';
@@ -32,6 +33,7 @@ export function EntryHeadline({ entry }: { entry: Entry }): ReactNode {
           <Badge tone="neutral" icon={METHOD_ICONS[entry.method]} label={t(`methods.${entry.method}`)} />
         )}
         {statusBadge && <Badge {...statusBadge} />}
+        <BillStatusBadge transactionId={entry.id} />
       </Row>
     </Column>
   );

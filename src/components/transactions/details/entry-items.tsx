@@ -8,19 +8,18 @@ import { AmountLine } from '@/components/ui/detail-line';
 import { Column, Divider, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { EntryDetails } from '@/db/repositories/entry-details';
-import { computeSurcharge } from '@/domain/entry-correction';
+import { computeUnitemizedAmount } from '@/domain/entry-correction';
 import { formatQuantity } from '@/domain/line-items';
 import { formatAmount } from '@/domain/money';
 import type { LineItem } from '@/domain/records';
 
 function ItemLine({ name, quantity, unit, unitPrice, amount }: LineItem): ReactNode {
-  const quantityText = [formatQuantity(quantity), unit].filter(Boolean).join(' ');
   return (
     <Row gap="lg" align="flex-start">
       <Column grow>
         <Text>{name}</Text>
         <Text variant="footnote" color="muted">
-          {`${quantityText} × ${formatAmount(unitPrice)}`}
+          {`${formatQuantity(quantity, unit)} × ${formatAmount(unitPrice)}`}
         </Text>
       </Column>
       <AmountText amount={amount} />
@@ -30,16 +29,16 @@ function ItemLine({ name, quantity, unit, unitPrice, amount }: LineItem): ReactN
 
 export function EntryItems({ details: { firstPart, parts } }: { details: EntryDetails }): ReactNode {
   const { t } = useTranslation('transactions');
-  const surcharge = computeSurcharge(parts);
+  const unitemizedAmount = computeUnitemizedAmount(parts);
   return (
     <Section title={t('items.title')}>
       <Card>
         {firstPart.items.map((item, index) => (
           <ItemLine key={index} {...item} />
         ))}
+        {unitemizedAmount !== 0 && <AmountLine label={t('items.unitemized')} amount={unitemizedAmount} />}
         <Divider />
         {firstPart.discount > 0 && <AmountLine label={t('fields.discount')} amount={-firstPart.discount} />}
-        {surcharge !== 0 && <AmountLine label={t('items.surcharge')} amount={surcharge} />}
         <AmountLine isTotal label={t('items.total')} amount={sumBy(parts, (part) => part.amount)} />
       </Card>
     </Section>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReceiptRow } from '@/components/receipts/receipt-row';
 import { Avatar } from '@/components/ui/icon';
 import { ItemRow, RowGroup } from '@/components/ui/item-row';
 import type { EntryDetails } from '@/db/repositories/entry-details';
@@ -26,6 +27,7 @@ export function EntryLinks({ details: { entry, firstPart, payable } }: { details
         onPress={() => router.push(`/customers/${entry.customerId}`)}
       />
     ),
+    entry.receiptId !== null && <ReceiptRow key="receipt" receiptId={entry.receiptId} />,
     isVerifiable && (
       <ItemRow
         key="verify"

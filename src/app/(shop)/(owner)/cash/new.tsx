@@ -1,0 +1,1 @@
+export { CashTransferScreen as default } from '@/components/cash/cash-transfer-screen';

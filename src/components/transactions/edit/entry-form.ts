@@ -1,0 +1,112 @@
+import { sum } from 'es-toolkit';
+import { array, type InferType, object, string } from 'yup';
+
+import { amountRule, createOptionalTextRule, optionalAmountRule } from '@/components/forms/rules';
+import type { EntryCorrection } from '@/db/repositories/entry-corrections';
+import type { EntryDetails } from '@/db/repositories/entry-details';
+import { toLocalDate } from '@/domain/dates';
+import { computeUnitemizedAmount } from '@/domain/entry-correction';
+import { MAX_LENGTH } from '@/domain/limits';
+import { computeLineAmount, formatQuantity, parseQuantity, sumLineItems } from '@/domain/line-items';
+import { formatAmountInput, MAX_AMOUNT, parseAmount } from '@/domain/money';
+import { type LineItem, PAYMENT_METHODS } from '@/domain/records';
+import { i18n } from '@/locales';
+
+const nullableTextRule = string().nullable().defined();
+
+const itemSchema = object({
+  name: string().defined(),
+  unit: nullableTextRule,
+  quantity: string()
+    .defined()
+    .test('quantity', i18n.t('transactions:edit.quantityInvalid'), (text) => parseQuantity(text) !== null),
+  unitPrice: optionalAmountRule,
+});
+
+export const entrySchema = object({
+  items: array(itemSchema).defined(),
+  unitemizedAmount: optionalAmountRule,
+  discount: optionalAmountRule,
+  /** The parts whose amount is typed. With items, the edited part is not one: it pays the remainder. */
+  typedParts: array(object({ partId: string().defined(), amount: amountRule })).defined(),
+  method: string().oneOf(PAYMENT_METHODS).defined(),
+  category: string().defined(),
+  customerId: nullableTextRule,
+  servedBy: nullableTextRule,
+  date: string().defined(),
+  dueDate: nullableTextRule,
+  reference: createOptionalTextRule(MAX_LENGTH.reference),
+  note: createOptionalTextRule(MAX_LENGTH.note),
+});
+
+export type EntryValues = InferType<typeof entrySchema>;
+type PricingValues = Pick<EntryValues, 'items' | 'unitemizedAmount' | 'discount' | 'typedParts'>;
+
+const parseOrZero = (text: string): number => parseAmount(text) ?? 0;
+const formatOrEmpty = (amount: number): string => (amount > 0 ? formatAmountInput(amount) : '');
+
+export function hasItems({ firstPart }: EntryDetails): boolean {
+  return firstPart.items.length > 0;
+}
+
+export function toEntryValues(details: EntryDetails): EntryValues {
+  const { entry, firstPart, parts } = details;
+  const { method, category, customerId, servedBy, dueDate } = entry;
+  return {
+    items: firstPart.items.map(({ name, unit, quantity, unitPrice }) => ({
+      name,
+      unit,
+      quantity: formatQuantity(quantity),
+      unitPrice: formatAmountInput(unitPrice),
+    })),
+    unitemizedAmount: hasItems(details) ? formatOrEmpty(computeUnitemizedAmount(parts)) : '',
+    discount: formatOrEmpty(firstPart.discount),
+    typedParts: parts
+      .filter((part) => part.id !== entry.id || !hasItems(details))
+      .map((part) => ({ partId: part.id, amount: formatAmountInput(part.amount) })),
+    method,
+    category,
+    customerId,
+    servedBy,
+    dueDate,
+    date: toLocalDate(entry.occurredAt),
+    reference: entry.reference ?? '',
+    note: entry.note ?? '',
+  };
+}
+
+/** Text that is not yet valid counts as 0, so that totals can follow the typing. */
+export function parseItem({ name, unit, ...texts }: EntryValues['items'][number]): LineItem {
+  const quantity = parseQuantity(texts.quantity) ?? 0;
+  const unitPrice = Math.min(parseOrZero(texts.unitPrice), MAX_AMOUNT);
+  return { name, quantity, unit, unitPrice, amount: computeLineAmount(quantity, unitPrice) };
+}
+
+export function computeItemizedTotal({ items, unitemizedAmount, discount }: PricingValues): number {
+  return sumLineItems(items.map(parseItem)) + parseOrZero(unitemizedAmount) - parseOrZero(discount);
+}
+
+export function computeItemizedRemainder(values: PricingValues): number {
+  return computeItemizedTotal(values) - sum(values.typedParts.map((part) => parseOrZero(part.amount)));
+}
+
+export function toEntryCorrection(details: EntryDetails, values: EntryValues): EntryCorrection {
+  const { id } = details.entry;
+  const { method, category, customerId, servedBy, date, dueDate, reference, note } = values;
+  return {
+    id,
+    date,
+    part: {
+      method,
+      dueDate: method === 'credit' ? dueDate : null,
+      reference: reference || null,
+      note: note || null,
+    },
+    shared: { category, customerId, servedBy },
+    contents: { items: values.items.map(parseItem), discount: parseOrZero(values.discount) },
+    amountsByPartId: {
+      ...Object.fromEntries(values.typedParts.map(({ partId, amount }) => [partId, parseOrZero(amount)])),
+      ...(hasItems(details) && { [id]: computeItemizedRemainder(values) }),
+    },
+  };
+}

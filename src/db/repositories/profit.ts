@@ -1,0 +1,111 @@
+import { desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { groupBy, sumBy } from 'es-toolkit';
+
+import { type DateRange, type LocalDate, toLocalDate } from '@/domain/dates';
+import { isExpenseKind, isRevenueKind } from '@/domain/effects';
+import { sumKindTotals } from '@/domain/kind-totals';
+import { assertOwner } from '@/domain/permissions';
+import { TRANSACTION_KINDS, type TransactionKind } from '@/domain/records';
+import {
+  type ChartAxis,
+  createChartAxis,
+  getComparisonRange,
+  type ReportPeriod,
+} from '@/domain/report-period';
+
+import { sumOrZero } from '../aggregates';
+import type { ReadContext } from '../context';
+import { dailyTotals } from '../schema';
+import { isVisibleTotalIn } from './totals';
+
+export const PROFIT_SIDES = ['revenue', 'expenses'] as const;
+export type ProfitSide = (typeof PROFIT_SIDES)[number];
+export type ProfitTotals = Record<ProfitSide | 'profit', number>;
+
+export interface CategoryTotal {
+  /** `sale` includes credit sales. All write-offs share one total, whose `category` is empty. */
+  kind: TransactionKind;
+  category: string;
+  amount: number;
+}
+
+export interface ProfitBreakdown {
+  period: ReportPeriod;
+  totals: ProfitTotals;
+  /** Largest first. */
+  categories: Record<ProfitSide, CategoryTotal[]>;
+  barUnit: ChartAxis['unit'];
+  bars: ({ date: LocalDate } & Record<ProfitSide, number>)[];
+}
+
+export interface ProfitReport extends ProfitBreakdown {
+  comparison: { range: DateRange; totals: ProfitTotals };
+}
+
+function sumKinds(isIncluded: (kind: TransactionKind) => boolean): SQL<number> {
+  return sumOrZero(
+    sql`iif(${inArray(dailyTotals.kind, TRANSACTION_KINDS.filter(isIncluded))}, ${dailyTotals.amount}, 0)`,
+  );
+}
+
+const SIDE_SUMS = { revenue: sumKinds(isRevenueKind), expenses: sumKinds(isExpenseKind) };
+const NO_AMOUNTS = { revenue: 0, expenses: 0 };
+
+function toProfitTotals({ revenue, expenses }: Record<ProfitSide, number>): ProfitTotals {
+  return { revenue, expenses, profit: revenue - expenses };
+}
+
+function sumByCategory(context: ReadContext, range: DateRange): CategoryTotal[] {
+  const kind = sql<TransactionKind>`iif(${dailyTotals.kind} = 'credit_sale', 'sale', ${dailyTotals.kind})`;
+  const category = sql<string>`iif(${dailyTotals.kind} = 'write_off', '', ${dailyTotals.category})`;
+  const amount = sumOrZero(dailyTotals.amount);
+  return context.database
+    .select({ kind, category, amount })
+    .from(dailyTotals)
+    .where(isVisibleTotalIn(context, range))
+    .groupBy(category, kind)
+    .orderBy(desc(amount), category)
+    .all();
+}
+
+function sumByBar(context: ReadContext, { unit, range, barDates }: ChartAxis): ProfitBreakdown['bars'] {
+  const days = context.database
+    .select({ date: dailyTotals.date, ...SIDE_SUMS })
+    .from(dailyTotals)
+    .where(isVisibleTotalIn(context, range))
+    .groupBy(dailyTotals.date)
+    .all();
+  const daysByBarDate = groupBy(days, ({ date }) => (unit === 'day' ? date : date.replace(/\d\d$/, '01')));
+  return barDates.map((date) => ({
+    date,
+    revenue: sumBy(daysByBarDate[date] ?? [], (day) => day.revenue),
+    expenses: sumBy(daysByBarDate[date] ?? [], (day) => day.expenses),
+  }));
+}
+
+export function getProfitBreakdown(context: ReadContext, period: ReportPeriod): ProfitBreakdown {
+  assertOwner(context.actor);
+  const categories = sumByCategory(context, period.range);
+  const axis = createChartAxis(period, toLocalDate(context.now));
+  return {
+    period,
+    totals: toProfitTotals(sumKindTotals(categories)),
+    categories: {
+      revenue: categories.filter(({ kind }) => isRevenueKind(kind)),
+      expenses: categories.filter(({ kind }) => isExpenseKind(kind)),
+    },
+    barUnit: axis.unit,
+    bars: sumByBar(context, axis),
+  };
+}
+
+export function getProfitReport(context: ReadContext, period: ReportPeriod): ProfitReport {
+  const breakdown = getProfitBreakdown(context, period);
+  const range = getComparisonRange(period, toLocalDate(context.now));
+  const sums = context.database
+    .select(SIDE_SUMS)
+    .from(dailyTotals)
+    .where(isVisibleTotalIn(context, range))
+    .get();
+  return { ...breakdown, comparison: { range, totals: toProfitTotals(sums ?? NO_AMOUNTS) } };
+}
