@@ -34,13 +34,11 @@ export class LedgerPage {
   readonly balance: Locator;
   readonly searchField: Locator;
   readonly shareSheet: Locator;
-  readonly openedLink: Locator;
 
   constructor(private readonly app: App) {
     this.balance = app.getFigure('Balance');
     this.searchField = app.page.getByRole('searchbox');
     this.shareSheet = app.getDialog('Share sheet');
-    this.openedLink = app.getDialog('Open link');
   }
 
   async openLedger(customerName: string, tabName = 'Customers'): Promise<void> {
@@ -52,6 +50,14 @@ export class LedgerPage {
   async selectMenuAction(label: string): Promise<void> {
     await this.app.pressButton('More actions');
     await this.app.pressButton(label, this.app.getDialog('More actions'));
+  }
+
+  /** Returns the decoded URL that a phone would open, and closes its dialog. */
+  async readOpenedLink(): Promise<string> {
+    const dialog = this.app.getDialog('Open link');
+    const url = await dialog.locator('pre').innerText();
+    await this.app.pressButton('Close', dialog);
+    return url;
   }
 
   /** Shares the open statement as a PDF, and returns the HTML that a phone would print. */

@@ -13,7 +13,7 @@ import { i18n } from '@/locales';
 import { useRuntime } from './use-runtime';
 import { useShop } from './use-shop';
 
-const DOUBLE_TAP_WINDOW_MS = 1000;
+export const DOUBLE_TAP_WINDOW_MS = 1000;
 
 function requestLimitApproval({ customerName, excess }: CreditLimitError): Promise<string | null> {
   playHaptic('warning');

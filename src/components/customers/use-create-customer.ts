@@ -4,7 +4,7 @@ import type { CustomerAccount } from '@/db/repositories/customer-accounts';
 import { createCustomer, findLikelyDuplicate } from '@/db/repositories/customers';
 import type { Customer } from '@/domain/records';
 import { requestConfirmation } from '@/feedback/prompts';
-import { useLocalMutation } from '@/hooks/use-local-mutation';
+import { DOUBLE_TAP_WINDOW_MS, useLocalMutation } from '@/hooks/use-local-mutation';
 import { useReadContext } from '@/hooks/use-local-query';
 import { i18n } from '@/locales';
 
@@ -28,7 +28,10 @@ export function useCreateCustomer(
   const saveCustomer = useLocalMutation(createCustomer, onSaved);
   return async (values) => {
     const fields = parseCustomerValues(values);
-    const duplicate = findLikelyDuplicate(getContext(), fields);
+    const context = getContext();
+    const duplicate = findLikelyDuplicate(context, fields);
+    // The second of a double tap finds the customer that the first one saved.
+    if (duplicate && Math.abs(context.now - duplicate.createdAt) < DOUBLE_TAP_WINDOW_MS) return;
     if (duplicate === null || (await confirmDuplicate(duplicate))) saveCustomer(fields);
   };
 }

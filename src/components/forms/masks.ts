@@ -14,7 +14,8 @@ export function maskAmount(text: string): string {
 
 export function maskPhone(text: string): string {
   const digits = text.replaceAll(' ', '');
-  if (/^(1[67]|77)\d{0,6}$/.test(digits)) return formatWithMask({ text: digits, mask: MOBILE_MASK }).masked;
+  if (/^(1[67]|[78]7)\d{0,6}$/.test(digits))
+    return formatWithMask({ text: digits, mask: MOBILE_MASK }).masked;
   const phoneE164 = parseBhutanPhone(text);
   return phoneE164 === null ? text : formatPhone(phoneE164);
 }

@@ -8,7 +8,14 @@ import { normalizeSearchText } from '@/domain/search-text';
 
 import { isAmong, selectRows } from '../bulk';
 import type { Database } from '../database';
-import { customers, customerSummaries, openDebts, staleCustomers, transactions } from '../schema';
+import {
+  carryForwards,
+  customers,
+  customerSummaries,
+  openDebts,
+  staleCustomers,
+  transactions,
+} from '../schema';
 import { mapSigned, type RecordDiff } from './record-diff';
 
 const INITIAL_CREDIT_SALE_LIMIT = 32;
@@ -17,6 +24,7 @@ interface StaleCustomer {
   customer: Customer;
   balance: number;
   lastEntryAt: number | null;
+  firstCarryForwardAt: number | null;
 }
 
 export function markStaleCustomers<Item>(
@@ -48,6 +56,9 @@ function listStaleCustomers(database: Database): StaleCustomer[] {
       lastEntryAt: sql<
         number | null
       >`(select max(occurred_at) from ${transactions} where customer_id = ${customers.id})`,
+      firstCarryForwardAt: sql<
+        number | null
+      >`(select min(cutoff_at) from ${carryForwards} where subject_id = ${customers.id})`,
     })
     .from(staleCustomers)
     .crossJoin(customers)
@@ -57,8 +68,13 @@ function listStaleCustomers(database: Database): StaleCustomer[] {
 }
 
 /** Reads only as many of the newest credit sales as it takes to cover `balance`. */
-function computeOpenDebts(database: Database, customer: Customer, balance: number): OpenDebt[] {
+function computeOpenDebts(
+  database: Database,
+  { customer, balance, firstCarryForwardAt }: StaleCustomer,
+): OpenDebt[] {
   if (balance <= 0) return [];
+  // Backdated entries can expire, and so be carried forward, from before the customer was created.
+  const createdAt = Math.min(customer.createdAt, firstCarryForwardAt ?? Infinity);
   const { id, amount, occurredAt, dueDate, customerId, kind, voided } = transactions;
   for (let limit = INITIAL_CREDIT_SALE_LIMIT; ; limit *= 4) {
     const creditSales = database
@@ -69,7 +85,7 @@ function computeOpenDebts(database: Database, customer: Customer, balance: numbe
       .limit(limit)
       .all();
     if (creditSales.length < limit || sumBy(creditSales, (sale) => sale.amount) >= balance) {
-      return allocateOpenDebts(customer, balance, creditSales);
+      return allocateOpenDebts({ ...customer, createdAt }, balance, creditSales);
     }
   }
 }
@@ -94,7 +110,7 @@ function buildSummary(
 
 export function refreshCustomerSummaries(database: Database): void {
   const results = listStaleCustomers(database).map((stale) => {
-    const debts = computeOpenDebts(database, stale.customer, stale.balance);
+    const debts = computeOpenDebts(database, stale);
     return {
       summary: buildSummary(stale, debts),
       debts: debts.map((debt) => ({ ...debt, customerId: stale.customer.id })),

@@ -2,6 +2,7 @@
 import { and, asc, desc, eq, getTableColumns, gt, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { toLocalDate } from '@/domain/dates';
+import { MAX_LENGTH } from '@/domain/limits';
 import { toPhoneSearchDigits } from '@/domain/phone';
 import type { Customer } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search-text';
@@ -75,14 +76,13 @@ function matchesFilter({ filter, search }: CustomerQuery, now: number): SQL | un
 }
 
 function matchesSearch(search: string): SQL | undefined {
-  const text = normalizeSearchText(search);
+  const text = normalizeSearchText(search.slice(0, MAX_LENGTH.note));
   if (text === '') return undefined;
   const containsTerm = (term: string): SQL => sql`instr(${summaries.searchText}, ${term}) > 0`;
   const phoneDigits = toPhoneSearchDigits(text);
-  return or(
-    and(...text.split(' ').map(containsTerm)),
-    phoneDigits === null ? undefined : containsTerm(phoneDigits),
-  );
+  // The groups of a phone number must match in order; words can match in any order.
+  if (phoneDigits !== null) return or(containsTerm(phoneDigits), containsTerm(text));
+  return and(...text.split(' ').map(containsTerm));
 }
 
 export function listCustomerAccounts(
