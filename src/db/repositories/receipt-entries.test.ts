@@ -65,6 +65,16 @@ test('a receipt that stays a mismatch with the entry it created does not create 
   );
 });
 
+test("a receipt that matched another customer's sale can create its own", () => {
+  const earlierSale = buildBankSale({ occurredAt: NOW - HOUR_MS });
+  device.seed('transaction', [earlierSale]);
+  const { id } = scanReceipt(device.staff);
+
+  device.staff.write(createEntryFromReceipt, id, { kind: 'sale' });
+
+  expect(device.staff.read(listEntriesWithoutReceipt, null).items).toMatchObject([{ id: earlierSale.id }]);
+});
+
 test('a failed payment creates no entry', () => {
   const { id } = scanReceipt(device.staff, { paymentState: 'failed' });
 

@@ -89,7 +89,7 @@ export function listLinkableEntries(context: ReadContext, receipt: Receipt): Ent
   return sortBy(listEntries(context, isAmong(id, ids), ids.length), [(entry) => ids.indexOf(entry.id)]);
 }
 
-function getEntryTime({ actor, now }: ReadContext, receipt: Receipt): number {
+export function getEntryTime({ actor, now }: ReadContext, receipt: Receipt): number {
   const paymentTime = estimatePaymentTime(receipt);
   const earliestTime = Math.max(
     receipt.createdAt - MAX_BACKDATE_MS[receipt.kind],

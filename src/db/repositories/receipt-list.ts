@@ -21,6 +21,18 @@ export interface ReceiptFilter {
   searchText: string;
 }
 
+export const NO_RECEIPT_FILTER: ReceiptFilter = { status: null, range: null, searchText: '' };
+
+const COUNTED_STATUSES: ReceiptFilter['status'][] = [
+  null,
+  'verified',
+  'mismatch',
+  'duplicate',
+  'processing',
+  'unreadable',
+  'rejected',
+];
+
 export function findReceipt({ database, actor, now }: ReadContext, id: string): Receipt | null {
   const receipt = findRecord(database, 'receipt', id);
   return receipt && receipt.createdAt >= getVisibleSince(actor, now) ? receipt : null;
@@ -67,7 +79,7 @@ export function listReceipts(
   return toResultPage(items, (receipt) => receipt.createdAt);
 }
 
-export function countReceipts(context: ReadContext, filter: ReceiptFilter): number {
+function countReceipts(context: ReadContext, filter: ReceiptFilter): number {
   const matchingRows = context.database
     .select({ id: receipts.id })
     .from(receipts)
@@ -75,4 +87,15 @@ export function countReceipts(context: ReadContext, filter: ReceiptFilter): numb
     .limit(MAX_RECEIPT_COUNT)
     .as('matching_rows');
   return context.database.select({ rowCount: count() }).from(matchingRows).get()?.rowCount ?? 0;
+}
+
+/** The first count, whose `status` is null, covers every status. */
+export function countReceiptsByStatus(
+  context: ReadContext,
+  range: DateRange | null,
+): { status: ReceiptFilter['status']; receiptCount: number }[] {
+  return COUNTED_STATUSES.map((status) => ({
+    status,
+    receiptCount: countReceipts(context, { ...NO_RECEIPT_FILTER, status, range }),
+  }));
 }

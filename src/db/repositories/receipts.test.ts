@@ -9,6 +9,7 @@ import { listImageUploads } from './image-uploads';
 import { countUnsyncedActions } from './outbox';
 import {
   clearDuplicate,
+  confirmScanTime,
   correctReceiptFields,
   createReceipt,
   linkReceipt,
@@ -99,6 +100,12 @@ describe('corrections', () => {
 
     expect(() => device.staff.write(correctReceiptFields, id, { sender: 'Pema' })).toThrow(PermissionError);
   });
+});
+
+test('confirming the scan time verifies a receipt without a date', () => {
+  const { id } = scanReceipt(device.staff, { date: null, time: null });
+
+  expect(device.staff.write(confirmScanTime, id)).toMatchObject({ status: 'verified', extractedAt: NOW });
 });
 
 test('linking by hand does not verify a wrong amount', () => {

@@ -1,4 +1,5 @@
 import type { Extraction } from '@/api/generated';
+import { formatTimestamp, toLocalDate } from '@/domain/dates';
 import { assertValidAmount } from '@/domain/money';
 import { type Actor, assertOwner, getVisibleSince, isOwner } from '@/domain/permissions';
 import { FIELD_NAMES, type FieldName, getField, isConfident } from '@/domain/receipts/fields';
@@ -116,6 +117,15 @@ export function correctReceiptFields(context: WriteContext, id: string, values: 
   }));
   for (const { field, value } of corrections) reportStaffOverride(context, receipt, field, value);
   return saveReceipt(context, { ...receipt, corrections: [...receipt.corrections, ...corrections] });
+}
+
+/** Dates a receipt that shows no date at the time of its scan. */
+export function confirmScanTime(context: WriteContext, id: string): Receipt {
+  const { createdAt } = getChangeableReceipt(context, id);
+  return correctReceiptFields(context, id, {
+    date: toLocalDate(createdAt),
+    time: formatTimestamp(createdAt, 'HH:mm'),
+  });
 }
 
 export function linkReceipt(context: WriteContext, id: string, transactionId: string): Receipt {

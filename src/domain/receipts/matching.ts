@@ -57,14 +57,14 @@ export function selectEntry(receipt: Receipt, entries: CandidateEntry[]): Candid
   return matchingEntries.find(({ id }) => id === receipt.matchedTransactionId) ?? matchingEntries[0] ?? null;
 }
 
-/** An unsuccessful payment, a duplicate and a receipt that already has its entry must not add to the books. */
+/**
+ * An automatic match can be another customer's sale of the same amount, so it does not rule out a new entry.
+ * An entry of the right amount that a member chose or created does.
+ */
 export function canCreateEntry(receipt: Receipt): receipt is Receipt & { extractedAmount: number } {
-  const { status, extractedAmount, matchedTransactionId } = receipt;
-  return (
-    (status === 'mismatch' || status === 'processing') &&
-    (matchedTransactionId === null || receipt.reasons.includes('amount_differs')) &&
-    !isUnsuccessful(receipt) &&
-    extractedAmount !== null &&
-    extractedAmount <= MAX_AMOUNT
-  );
+  const { status, reasons, extractedAmount, matchedTransactionId, targetTransactionId } = receipt;
+  if (status === 'duplicate' || status === 'rejected' || isUnsuccessful(receipt)) return false;
+  const isLinkedByHand = matchedTransactionId !== null && matchedTransactionId === targetTransactionId;
+  if (isLinkedByHand && !reasons.includes('amount_differs')) return false;
+  return extractedAmount !== null && extractedAmount <= MAX_AMOUNT;
 }

@@ -1,0 +1,1 @@
+export { MissingReceiptsScreen as default } from '@/components/receipts/missing-receipts-screen';

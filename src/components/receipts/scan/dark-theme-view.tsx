@@ -1,0 +1,23 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo } from 'react';
+
+import { Column } from '@/components/ui/layout';
+import { createTheme } from '@/constants/theme';
+import { useShop } from '@/hooks/use-shop';
+import { ThemeContext } from '@/hooks/use-theme';
+
+/** The camera and the crop editor are dark in both colour schemes. */
+export function DarkThemeView({ children }: { children: ReactNode }): ReactNode {
+  const { accent } = useShop().profile;
+  const theme = useMemo(() => createTheme('dark', accent), [accent]);
+  const isFocused = useIsFocused();
+  return (
+    <ThemeContext value={theme}>
+      {isFocused && <StatusBar style="light" />}
+      <Column grow style={{ backgroundColor: theme.colors.page }}>
+        {children}
+      </Column>
+    </ThemeContext>
+  );
+}
