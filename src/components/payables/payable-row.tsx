@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,20 +30,28 @@ export function getPayableBadge(payable: PayableSummary, today: LocalDate): Badg
   }
 }
 
-export function PayableRow({ payable }: { payable: PayableSummary }): ReactNode {
+interface PayableRowProps {
+  payable: PayableSummary;
+  /** Leaves out the supplier, whom a heading already names. */
+  isUnderSupplier?: boolean;
+}
+
+export function PayableRow({ payable, isUnderSupplier }: PayableRowProps): ReactNode {
   const { t } = useTranslation('payables');
   const { today } = useShop();
   const badge = getPayableBadge(payable, today);
   const isOpen = isPayableOpen(payable);
-  const captionParts = [
+  const [title = '', ...captionParts] = compact([
+    !isUnderSupplier && payable.supplierName,
     t('row.due', { date: formatShortDate(payable.dueDate, today) }),
     isOpen && payable.remainingAmount < payable.amount && t('row.partPaid'),
-  ];
+    isUnderSupplier && payable.note,
+  ]);
   return (
     <ItemRow
-      leading={<Avatar name={payable.supplierName} tone={badge.tone} />}
-      title={payable.supplierName}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      leading={!isUnderSupplier && <Avatar name={payable.supplierName} tone={badge.tone} />}
+      title={title}
+      caption={captionParts.join(' · ')}
       onPress={() => router.push(`/payables/${payable.id}`)}
       trailing={
         <>

@@ -78,12 +78,14 @@ export function PayablesScreen(): ReactNode {
           />
         </Row>
       </GradientCard>
-      <SegmentedControl
-        label={t('view')}
-        options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
+      {(openPayables.length > 0 || view === 'supplier') && (
+        <SegmentedControl
+          label={t('view')}
+          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
     </>
   );
 
@@ -93,7 +95,8 @@ export function PayablesScreen(): ReactNode {
         query={query}
         header={header}
         getGroup={getGroup}
-        renderItem={(payable) => <PayableRow payable={payable} />}
+        renderItem={(payable) => <PayableRow payable={payable} isUnderSupplier={view === 'supplier'} />}
+        hasTiles={view === 'dueDate'}
         empty={<EmptyState icon="calendar" title={t('empty.title')} message={t('empty.message')} />}
       />
       <FloatingButton icon="add" label={t('add')} onPress={() => router.push('/payables/new')} />
