@@ -11,6 +11,7 @@ import { createQueryClient } from '@/hooks/query-client';
 import { RuntimeContext } from '@/hooks/use-runtime';
 import type { PlatformServices } from '@/platform/services';
 import { resumeDeviceLink } from '@/runtime/device-link';
+import { lockPinSession } from '@/runtime/pin-session';
 import { createRuntime, type Runtime } from '@/runtime/runtime';
 
 interface StartedApp {
@@ -32,15 +33,24 @@ async function startApp(services: PlatformServices): Promise<StartedApp> {
 export function createRootComponent(services: PlatformServices): ComponentType {
   void SplashScreen.preventAutoHideAsync();
 
+  // Android mounts the root again when it recreates the activity, and a second runtime would sync alongside the first.
+  let startup: Promise<StartedApp> | undefined;
+
   return function Root(): ReactNode {
     const [app, setApp] = useState<StartedApp | 'starting' | 'failed'>('starting');
 
     useEffect(() => {
       if (app !== 'starting') return SplashScreen.hide();
-      startApp(services).then(setApp, (error: unknown) => {
+      startup ??= startApp(services);
+      startup.then(setApp, (error: unknown) => {
+        startup = undefined;
         services.reportError(error);
         setApp('failed');
       });
+    }, [app]);
+
+    useEffect(() => {
+      if (typeof app === 'object') return () => lockPinSession(app.runtime);
     }, [app]);
 
     if (app === 'starting') return null;

@@ -1,10 +1,11 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import type { LocalDate } from '@/domain/dates';
 import { useTheme } from '@/hooks/use-theme';
@@ -15,44 +16,52 @@ import type { DatePickerProps } from '../services';
 const toPickerDate = (date: LocalDate): Date => dayjs(date).toDate();
 const fromPickerDate = (date: Date): LocalDate => dayjs(date).format('YYYY-MM-DD');
 
-/** Android shows its own dialog. iOS gets an inline calendar in a sheet. */
-export function DatePicker({
-  title,
-  value,
-  minimumDate,
-  maximumDate,
-  onSelect,
-  onClose,
-}: DatePickerProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
-  const [draft, setDraft] = useState(() => toPickerDate(value));
-  const bounds = {
+function getPickerBounds({ minimumDate, maximumDate }: DatePickerProps): {
+  minimumDate?: Date;
+  maximumDate?: Date;
+} {
+  return {
     minimumDate: minimumDate === undefined ? undefined : toPickerDate(minimumDate),
     maximumDate: maximumDate === undefined ? undefined : toPickerDate(maximumDate),
   };
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        value={draft}
-        {...bounds}
-        onValueChange={(_, date) => onSelect(fromPickerDate(date))}
-        onDismiss={onClose}
-      />
-    );
-  }
+/** Opens the system dialog once. The library's component would reset the selection on every render. */
+function AndroidDatePicker(props: DatePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getPickerBounds(props),
+      value: toPickerDate(props.value),
+      onValueChange: (_, date) => props.onSelect(fromPickerDate(date)),
+      onDismiss: props.onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+function IosDatePicker(props: DatePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const [draft, setDraft] = useState(() => toPickerDate(props.value));
   return (
-    <Sheet title={title} onClose={onClose}>
-      <DateTimePicker
-        display="inline"
-        value={draft}
-        {...bounds}
-        accentColor={colors.accent}
-        themeVariant={scheme}
-        onValueChange={(_, date) => setDraft(date)}
-      />
-      <Button label={t('actions.done')} onPress={() => onSelect(fromPickerDate(draft))} />
+    <Sheet title={props.title} onClose={props.onClose}>
+      <Column align="center">
+        <DateTimePicker
+          {...getPickerBounds(props)}
+          display="inline"
+          value={draft}
+          accentColor={colors.accent}
+          themeVariant={scheme}
+          onValueChange={(_, date) => setDraft(date)}
+        />
+      </Column>
+      <Button label={t('actions.done')} onPress={() => props.onSelect(fromPickerDate(draft))} />
     </Sheet>
   );
 }
+
+export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

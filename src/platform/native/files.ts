@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileService } from '../services';
@@ -45,6 +46,7 @@ export const fileService: FileService = {
 
   deleteAllFiles: async () => {
     if (imageDirectory.exists) imageDirectory.delete();
-    for (const entry of Paths.cache.list()) entry.delete();
+    // The system keeps entries in the cache directory that the app may not delete.
+    for (const entry of Paths.cache.list()) attempt(() => entry.delete());
   },
 };

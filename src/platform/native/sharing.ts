@@ -6,7 +6,8 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { LocalFile, SharingService } from '../services';
 
-const A4_POINTS = { width: 595, height: 842 };
+/** In points. iOS takes its margins from here; Android takes them from the document's `@page` rule. */
+const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
 /** The recipient sees the file's name, and the rendering libraries choose a random one. */
 async function renameOutput(uri: string, name: string, mimeType: string): Promise<LocalFile> {
@@ -23,7 +24,7 @@ export const sharingService: SharingService = {
   openUrl: (url) => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
   renderPdf: async (html, name) =>
-    renameOutput((await printToFileAsync({ html, ...A4_POINTS })).uri, name, 'application/pdf'),
+    renameOutput((await printToFileAsync({ html, ...A4_PAGE })).uri, name, 'application/pdf'),
   captureView: async (view, name) =>
     renameOutput(await captureRef(view, { format: 'png' }), name, 'image/png'),
 };

@@ -1,0 +1,63 @@
+import * as SecureStore from 'expo-secure-store';
+import { deleteDatabaseSync, openDatabaseSync } from 'expo-sqlite';
+
+import { openEncryptedDatabase } from './database';
+
+const NEW_KEY = 'ab'.repeat(32);
+const mockStatement = { executeForRawResultSync: jest.fn(), finalizeSync: jest.fn() };
+const mockDatabase = { execSync: jest.fn(), closeSync: jest.fn(), prepareSync: () => mockStatement };
+
+jest.mock('expo-secure-store');
+jest.mock('expo-sqlite', () => ({
+  openDatabaseSync: jest.fn(() => mockDatabase),
+  deleteDatabaseSync: jest.fn(),
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomBytesAsync: async (byteCount: number) => new Uint8Array(byteCount).fill(0xab),
+}));
+
+beforeEach(() => {
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue('0123');
+});
+
+test('the first statement sets the stored key', async () => {
+  await openEncryptedDatabase();
+
+  expect(mockDatabase.execSync.mock.calls[0][0]).toMatch(/^PRAGMA key = "x'0123'";/);
+});
+
+test('the first start stores a 256-bit key that stays out of backups', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
+
+  await openEncryptedDatabase();
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('database-key', NEW_KEY, {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});
+
+test('a secure store failure neither replaces the key nor opens the database', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValue(new Error('keychain unavailable'));
+
+  await expect(openEncryptedDatabase()).rejects.toThrow('keychain unavailable');
+
+  expect(SecureStore.setItemAsync).not.toHaveBeenCalled();
+  expect(openDatabaseSync).not.toHaveBeenCalled();
+});
+
+test('a failed statement is finalized', async () => {
+  const connection = await openEncryptedDatabase();
+  mockStatement.executeForRawResultSync.mockImplementation(() => {
+    throw new Error('disk full');
+  });
+
+  expect(() => connection.queryArrays('select 1', [])).toThrow('disk full');
+  expect(mockStatement.finalizeSync).toHaveBeenCalledTimes(1);
+});
+
+test('erase deletes the file and continues under a new key', async () => {
+  await (await openEncryptedDatabase()).erase();
+
+  expect(deleteDatabaseSync).toHaveBeenCalledWith('tsideb.db');
+  expect(mockDatabase.execSync).toHaveBeenLastCalledWith(expect.stringContaining(NEW_KEY));
+});
