@@ -7,6 +7,7 @@ import type {
   LineItem,
   PayableRecord,
   ReceiptRecord,
+  ReviewItemRecord,
   TransactionRecord,
 } from '@/api/generated';
 import { addToDate, toLocalDate } from '@/domain/dates';
@@ -95,6 +96,22 @@ export function buildReceipt(overrides: Partial<ReceiptRecord> = {}): ReceiptRec
     checkedBy: DEFAULT_MEMBER_ID,
     deviceId: DEFAULT_DEVICE_ID,
     createdAt: Date.now(),
+    updatedAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildReviewItem(overrides: Partial<ReviewItemRecord> = {}): ReviewItemRecord {
+  return {
+    id: randomUUID(),
+    kind: 'mistake_report',
+    targetId: randomUUID(),
+    note: null,
+    details: {},
+    createdBy: null,
+    createdAt: Date.now(),
+    resolvedAt: null,
+    resolvedBy: null,
     updatedAt: Date.now(),
     ...overrides,
   };

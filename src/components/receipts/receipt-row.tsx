@@ -8,10 +8,9 @@ import { Badge } from '@/components/ui/badge';
 import { IconTile, TILE_SIZE } from '@/components/ui/icon';
 import { ItemRow } from '@/components/ui/item-row';
 import { RADIUS } from '@/constants/theme';
-import { findReceipt } from '@/db/repositories/receipt-list';
 import { formatTime } from '@/domain/dates';
 import type { Receipt } from '@/domain/records';
-import { useLocalQuery } from '@/hooks/use-local-query';
+import { useReceipt } from '@/hooks/use-receipt';
 import { useReceiptImage } from '@/hooks/use-receipt-image';
 import { createStyles } from '@/hooks/use-theme';
 
@@ -56,7 +55,7 @@ export function ReceiptRecordRow({ receipt }: { receipt: Receipt }): ReactNode {
 
 /** Renders nothing when the receipt does not exist or the member may not see it. */
 export function ReceiptRow({ receiptId }: { receiptId: string }): ReactNode {
-  const receipt = useLocalQuery(['receipt', receiptId], (context) => findReceipt(context, receiptId)).data;
+  const receipt = useReceipt(receiptId).data;
   return receipt ? <ReceiptRecordRow receipt={receipt} /> : null;
 }
 

@@ -2,6 +2,7 @@
 import { and, between, count, eq, gte, inArray, notExists, or, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
+import { INCOMING_KINDS } from '@/domain/bank-payments';
 import { DAY_MS } from '@/domain/dates';
 import { MAX_LENGTH } from '@/domain/limits';
 import { getVisibleSince } from '@/domain/permissions';
@@ -45,7 +46,7 @@ function isBankEntryWithoutReceipt({ database, actor, now }: ReadContext): SQL |
       Math.max(now - MISSING_RECEIPT_DAY_COUNT * DAY_MS, getVisibleSince(actor, now)),
     ),
     eq(transactions.method, 'bank'),
-    inArray(transactions.kind, ['sale', 'repayment']),
+    inArray(transactions.kind, INCOMING_KINDS),
     lacksVerifiedReceipt(database),
   );
 }

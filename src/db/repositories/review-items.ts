@@ -1,5 +1,6 @@
-import { count, isNull } from 'drizzle-orm';
+import { desc, isNull } from 'drizzle-orm';
 
+import { groupReviewItems, type ReviewGroup } from '@/domain/held-records';
 import { assertOwner } from '@/domain/permissions';
 import type { ReviewItem } from '@/domain/records';
 
@@ -21,10 +22,15 @@ export function createReviewItem(
   });
 }
 
-export function countUnresolvedReviewItems({ database, actor }: ReadContext): number {
+/** Returns one item for each decision that waits for the owner, newest first. */
+export function listUnresolvedReviewItems({ database, actor }: ReadContext): ReviewGroup[] {
   assertOwner(actor);
-  return (
-    database.select({ itemCount: count() }).from(reviewItems).where(isNull(reviewItems.resolvedAt)).get()
-      ?.itemCount ?? 0
+  const { resolvedAt, createdAt, id } = reviewItems;
+  return groupReviewItems(
+    database.select().from(reviewItems).where(isNull(resolvedAt)).orderBy(desc(createdAt), desc(id)).all(),
   );
+}
+
+export function countUnresolvedReviewItems(context: ReadContext): number {
+  return listUnresolvedReviewItems(context).length;
 }

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { INCOMING_KINDS } from '../bank-payments';
 import { MAX_AMOUNT } from '../money';
 import type { Receipt, Transaction } from '../records';
 import { getAmount, isUnsuccessful } from './fields';
@@ -16,7 +17,7 @@ export function isCompatibleEntry(
   { kind, method }: Pick<Transaction, 'kind' | 'method'>,
 ): boolean {
   if (receipt.kind === 'paper') return kind === 'sale' || kind === 'credit_sale' || kind === 'expense';
-  return method === 'bank' && (kind === 'sale' || kind === 'repayment');
+  return method === 'bank' && INCOMING_KINDS.includes(kind);
 }
 
 export function hasVerifiedReceipt({ otherReceipts }: CandidateEntry): boolean {

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/navigation/go-back';
 import { Page } from '@/components/ui/page';
 import { QueryView } from '@/components/ui/query-view';
-import { findReceipt } from '@/db/repositories/receipt-list';
 import { FULL_IMAGE_BOX } from '@/domain/receipts/images';
 import type { Receipt } from '@/domain/records';
-import { useLocalQuery } from '@/hooks/use-local-query';
+import { useReceipt } from '@/hooks/use-receipt';
 import { useReceiptImage } from '@/hooks/use-receipt-image';
 
 import { ReceiptImage } from '../receipt-image';
@@ -45,7 +44,7 @@ function StoredImageEditor({ receipt }: { receipt: Receipt }): ReactNode {
 export function CropScreen(): ReactNode {
   const { t } = useTranslation('receipts');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useLocalQuery(['receipt', id], (context) => findReceipt(context, id));
+  const query = useReceipt(id);
   if (query.data) return <StoredImageEditor receipt={query.data} />;
   return (
     <Page title={t('crop.title')}>
