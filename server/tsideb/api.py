@@ -14,6 +14,7 @@ from tsideb.operations.routes import blueprint as operations_blueprint
 from tsideb.receipts.routes import blueprint as receipts_blueprint
 from tsideb.retention.routes import blueprint as retention_blueprint
 from tsideb.routing import SECURITY_SCHEME_BY_ACCESS
+from tsideb.statements.routes import blueprint as statements_blueprint
 from tsideb.sync.routes import blueprint as sync_blueprint
 from tsideb.till.routes import blueprint as till_blueprint
 
@@ -22,6 +23,7 @@ BLUEPRINTS = (
     businesses_blueprint,
     sync_blueprint,
     receipts_blueprint,
+    statements_blueprint,
     till_blueprint,
     retention_blueprint,
     operations_blueprint,

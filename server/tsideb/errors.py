@@ -25,6 +25,13 @@ class ErrorCode(StrEnum):
     ACCOUNT_DELETED = "account_deleted"
     REQUEST_TOO_LARGE = "request_too_large"
     IMAGE_TOO_LARGE = "image_too_large"
+    STATEMENT_FORMAT_UNSUPPORTED = "statement_format_unsupported"
+    STATEMENT_NOT_UTF8 = "statement_not_utf8"
+    STATEMENT_MALFORMED = "statement_malformed"
+    STATEMENT_EMPTY = "statement_empty"
+    STATEMENT_DATES_AMBIGUOUS = "statement_dates_ambiguous"
+    STATEMENT_SHEETS_AMBIGUOUS = "statement_sheets_ambiguous"
+    STATEMENT_TOO_LARGE = "statement_too_large"
     MEMBER_LOCKED = "member_locked"
     RATE_LIMITED = "rate_limited"
     INTERNAL_ERROR = "internal_error"
@@ -50,6 +57,13 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.ACCOUNT_DELETED: 410,
     ErrorCode.REQUEST_TOO_LARGE: 413,
     ErrorCode.IMAGE_TOO_LARGE: 413,
+    ErrorCode.STATEMENT_FORMAT_UNSUPPORTED: 422,
+    ErrorCode.STATEMENT_NOT_UTF8: 422,
+    ErrorCode.STATEMENT_MALFORMED: 422,
+    ErrorCode.STATEMENT_EMPTY: 422,
+    ErrorCode.STATEMENT_DATES_AMBIGUOUS: 422,
+    ErrorCode.STATEMENT_SHEETS_AMBIGUOUS: 422,
+    ErrorCode.STATEMENT_TOO_LARGE: 413,
     ErrorCode.MEMBER_LOCKED: 423,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,

@@ -14,6 +14,7 @@ from tsideb.auth.access import Access, authenticate_request
 from tsideb.errors import ErrorResponse
 
 DEFAULT_MAX_BODY_BYTES = 256 * 1024
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 SECURITY_SCHEME_BY_ACCESS = {
     Access.SESSION: "sessionToken",

@@ -10,9 +10,8 @@ from tsideb.extraction.image_loading import MAX_BYTE_COUNT
 from tsideb.extraction.schemas import Extraction
 from tsideb.receipts import extraction_jobs, images
 from tsideb.receipts.schemas import ImageQuery, ImageUpload, ReceiptPath
-from tsideb.routing import FeatureBlueprint
+from tsideb.routing import MULTIPART_OVERHEAD_BYTES, FeatureBlueprint
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 JPEG_RESPONSE: dict[str, object] = {
     "content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
 }
