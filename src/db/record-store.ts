@@ -43,6 +43,15 @@ export function findRecord<E extends Entity>(
   return toRecords<E>(database.select().from(table).where(eq(table.id, id)).all())[0] ?? null;
 }
 
+export function findRecords<E extends Entity>(
+  database: Database,
+  entity: E,
+  ids: string[],
+): RecordByEntity[E][] {
+  const table: RecordTable = TABLES[entity];
+  return toRecords<E>(database.select().from(table).where(isAmong(table.id, ids)).all());
+}
+
 export function getRecord<E extends Entity>(database: Database, entity: E, id: string): RecordByEntity[E] {
   const record = findRecord(database, entity, id);
   if (record === null) throw new Error(`no ${entity} record has id ${id}`);
