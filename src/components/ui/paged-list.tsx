@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { createStyles } from '@/hooks/use-theme';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
 import { ROW_DIVIDER_INSET } from './item-row';
 import { ContentColumn, Divider, Row } from './layout';
-import { QueryView } from './query-view';
+import { type QueryState, QueryView } from './query-view';
 import { Text } from './text';
 
 /** Consecutive items with the same `title` share a card. `summary` is shown at the right of the heading. */
@@ -26,7 +26,7 @@ interface ListCell<Item> {
 }
 
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<Item[]> | UseQueryResult<Item[]>;
+  query: UseInfiniteQueryResult<Item[]> | QueryState<Item[]>;
   renderItem: (item: Item) => ReactNode;
   getGroup?: (item: Item) => ListGroup;
   /** Scrolls with the list. */
@@ -75,7 +75,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      data={buildCells(query.isError ? [] : (query.data ?? []), getGroup)}
+      data={buildCells(query.error ? [] : (query.data ?? []), getGroup)}
       keyExtractor={(cell) => cell.item.id}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

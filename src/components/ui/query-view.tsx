@@ -30,8 +30,14 @@ export function LoadingRows({ rowCount = 3 }: { rowCount?: number }): ReactNode 
   );
 }
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }
 
