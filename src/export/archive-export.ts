@@ -82,6 +82,7 @@ async function addImages(job: ExportJob, zip: Zip, loadImage: ImageLoader): Prom
   const source = createReceiptSource(job.scope);
   const reportProgress = createProgressReporter(job, 'photos', source.countRows());
   const missingPaths: string[] = [];
+  await reportProgress(0);
   for (const receipts of source.readPages()) {
     for (const receipt of receipts) {
       const image = await loadImage(receipt);

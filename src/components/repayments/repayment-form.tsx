@@ -26,7 +26,7 @@ import { i18n } from '@/locales';
 import { PayerCard } from './payer-card';
 import { RepaymentDetailFields, type RepaymentDetails, repaymentDetailsSchema } from './repayment-details';
 
-function confirmOverpayment({ name, balance }: CustomerAccount, amount: number): Promise<boolean> {
+export function confirmOverpayment({ name, balance }: CustomerAccount, amount: number): Promise<boolean> {
   return requestConfirmation({
     title: i18n.t('customers:overpayment.title'),
     message: i18n.t(

@@ -21,7 +21,7 @@ export function findBankStatus(context: ReadContext, transactionId: string): Ban
   };
 }
 
-/** Records the owner's own tick or its removal, in place of whatever a statement had matched. */
+/** Records the owner's tick or its removal. A removal keeps `creditKey`, so no import repeats that match. */
 export function setManualConfirmation(
   context: WriteContext,
   transactionId: string,
@@ -32,7 +32,9 @@ export function setManualConfirmation(
     id: transactionId,
     confirmed,
     source: 'manual',
-    creditKey: null,
+    creditKey: confirmed
+      ? null
+      : (findRecord(context.database, 'bankConfirmation', transactionId)?.creditKey ?? null),
     creditDate: null,
     confirmedBy: context.actor.id,
   });

@@ -25,7 +25,7 @@ export function isVisibleTransaction({ actor, now }: ReadContext): SQL | undefin
   return visibleSince === 0 ? undefined : gte(transactions.occurredAt, visibleSince);
 }
 
-const linkedReceiptId = sql`(
+export const linkedReceiptId = sql`(
   select linked.id from ${receipts} as linked where linked.matched_transaction_id = ${transactions.id}
   order by linked.status = 'verified' desc, linked.created_at desc limit 1
 )`;

@@ -1,0 +1,54 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
+import { type BankCredit, describeCredit } from './credits';
+import { type BankPayment, type CreditPair, getDelayDays } from './pairs';
+
+/** Banks reuse journal numbers, so a reference identifies a payment only this near to it. */
+export const MAX_REFERENCE_DISTANCE_DAYS = 31;
+/** A shorter number could be a year or an account ending. */
+const MIN_REFERENCE_LENGTH = 5;
+/** A reference such as "FT-2027/001" is several words of a narration. */
+const MAX_REFERENCE_WORD_COUNT = 3;
+/** The retrieval reference number, which both banks of a transfer print. */
+const RRN_PATTERN = /(?:^|\D)\d{12}(?!\d)/;
+
+/** Leading zeros go too, because a spreadsheet drops them from the bank's side. */
+function normalizeReference(text: string): string {
+  return text
+    .replace(/[^a-z\d]/gi, '')
+    .replace(/^0+/, '')
+    .toUpperCase();
+}
+
+/** Returns every part of `text` that could be a reference. */
+function extractReferences(text: string): Set<string> {
+  const words = text.match(/[a-z\d]+/gi) ?? [];
+  const parts: string[] = text.match(/\d+/g) ?? [];
+  for (let start = 0; start < words.length; start += 1) {
+    let part = '';
+    for (const word of words.slice(start, start + MAX_REFERENCE_WORD_COUNT)) parts.push((part += word));
+  }
+  return new Set(parts.map(normalizeReference));
+}
+
+/** Pairs each credit with the payments whose reference it quotes, whatever their amount, nearest date first. */
+export function listReferencePairs(credits: BankCredit[], payments: BankPayment[]): CreditPair[] {
+  const references = payments
+    .flatMap((payment) => payment.references.map((text) => ({ payment, text: normalizeReference(text) })))
+    .filter(({ text }) => text.length >= MIN_REFERENCE_LENGTH && /\d/.test(text));
+  const referencesByText = new Map(Object.entries(groupBy(references, ({ text }) => text)));
+  const pairs = credits.flatMap((credit) =>
+    [...extractReferences(describeCredit(credit))]
+      .flatMap((text) => referencesByText.get(text) ?? [])
+      .map(({ payment }) => ({ credit, payment, distanceDays: Math.abs(getDelayDays({ credit, payment })) }))
+      .filter((pair) => pair.distanceDays <= MAX_REFERENCE_DISTANCE_DAYS),
+  );
+  return sortBy(pairs, ['distanceDays']);
+}
+
+/** For a pair that did not match by reference, this means that they are two different transfers. */
+export function hasRrnOnBothSides({ credit, payment }: CreditPair): boolean {
+  return (
+    payment.references.some((text) => RRN_PATTERN.test(text)) && RRN_PATTERN.test(describeCredit(credit))
+  );
+}
