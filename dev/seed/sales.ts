@@ -4,6 +4,7 @@ import { BUSINESS_PROFILES } from '@/constants/business-types';
 import { QUANTITY_SCALE, sumLineItems } from '@/domain/line-items';
 import { getDefaultDueDate } from '@/domain/open-debts';
 import type { Customer, PaymentMethod, Transaction } from '@/domain/records';
+import { formatBillNumber } from '@/domain/sale-draft';
 
 import { buildLineItem } from '../factories';
 import { type HistoryBuilder, roundDown } from './history-builder';
@@ -38,7 +39,7 @@ function generateSaleContents(builder: HistoryBuilder): SaleContents {
 
 function getNextBillNumber({ history }: HistoryBuilder): string {
   const billCount = history.transaction.filter(({ billNumber }) => billNumber !== null).length;
-  return `${BILL_SERIES}-${String(billCount + 1).padStart(4, '0')}`;
+  return formatBillNumber(BILL_SERIES, billCount + 1);
 }
 
 function addSale(

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { formatAmount } from './money';
 import type { LineItem } from './records';
 
 /** Quantities are integer thousandths of a unit: 1.5 kg is 1500. */
@@ -30,4 +31,9 @@ export function parseQuantity(text: string): number | null {
 export function formatQuantity(quantity: number, unit: string | null = null): string {
   const digits = String(quantity / QUANTITY_SCALE);
   return unit ? `${digits} ${unit}` : digits;
+}
+
+/** Formats as "1.5 kg × Nu 90.00". */
+export function formatLineCalculation({ quantity, unit, unitPrice }: Omit<LineItem, 'amount'>): string {
+  return `${formatQuantity(quantity, unit)} × ${formatAmount(unitPrice)}`;
 }

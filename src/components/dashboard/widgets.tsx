@@ -6,6 +6,8 @@ import { DueThisWeekWidget } from '@/components/payables/due-this-week-widget';
 import { PayablesDueWidget } from '@/components/payables/payables-due-widget';
 import { MethodSplitWidget } from '@/components/profit/method-split-widget';
 import { ProfitWidget } from '@/components/profit/profit-widget';
+import { TopBuyersWidget, TopItemsWidget } from '@/components/sales/widgets/top-sales-widgets';
+import { WorkerTakingsWidget } from '@/components/sales/widgets/worker-takings-widget';
 import type { WidgetName } from '@/constants/business-types';
 import { useShop } from '@/hooks/use-shop';
 
@@ -13,6 +15,10 @@ import { useShop } from '@/hooks/use-shop';
 const WIDGETS: Partial<Record<WidgetName, { Widget: ComponentType; isForStaff?: boolean }>> = {
   profit: { Widget: ProfitWidget },
   methodSplit: { Widget: MethodSplitWidget, isForStaff: true },
+  topItems: { Widget: TopItemsWidget },
+  topServices: { Widget: TopItemsWidget },
+  takingsByWorker: { Widget: WorkerTakingsWidget },
+  topBuyers: { Widget: TopBuyersWidget },
   payablesDue: { Widget: PayablesDueWidget },
   ageing: { Widget: AgeingWidget },
   advancesHeld: { Widget: AdvancesHeldWidget, isForStaff: true },

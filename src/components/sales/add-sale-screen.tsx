@@ -1,54 +1,30 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
 
-import { useKeypadAmount } from '@/components/forms/use-keypad-amount';
-import { goBack } from '@/components/navigation/go-back';
-import { CategoryChips } from '@/components/transactions/category-chips';
-import { MethodControl } from '@/components/transactions/method-control';
-import { Button } from '@/components/ui/button';
-import { Keypad } from '@/components/ui/keypad';
-import { KeypadDisplay } from '@/components/ui/keypad-display';
-import { Page } from '@/components/ui/page';
-import { createTransaction } from '@/db/repositories/transactions';
-import { formatAmount } from '@/domain/money';
-import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/records';
-import { showToast } from '@/feedback/toast';
-import { useLocalMutation } from '@/hooks/use-local-mutation';
+import type { BusinessProfile } from '@/constants/business-types';
+import { hideToast } from '@/feedback/toast';
 import { useShop } from '@/hooks/use-shop';
 
+import { BillEntry } from './bill/bill-entry';
+import { KeypadEntry } from './keypad/keypad-entry';
+import { PriceListEntry } from './price-list/price-list-entry';
+import { SaleSheets } from './sheets/sale-sheets';
+import { type SaleFormProps, useSaleForm } from './use-sale-form';
+
+const ENTRY_COMPONENTS: Record<BusinessProfile['features']['saleEntry'], ComponentType<SaleFormProps>> = {
+  keypad: KeypadEntry,
+  priceList: PriceListEntry,
+  bill: BillEntry,
+};
+
 export function AddSaleScreen(): ReactNode {
-  const { t } = useTranslation(['sales', 'common']);
-  const { settings, terms } = useShop();
-  const parameters = useLocalSearchParams<{ customerId?: string; method?: PaymentMethod }>();
-  const keypad = useKeypadAmount();
-  const [method, setMethod] = useState(parameters.method ?? 'cash');
-  const [category, setCategory] = useState(settings.saleCategories[0] ?? '');
-  const saveSale = useLocalMutation(createTransaction, (sale) => {
-    const onPress = (): void => router.push(`/receipts/scan?transactionId=${sale.id}`);
-    goBack();
-    showToast(
-      t('saved', { amount: formatAmount(sale.amount) }),
-      sale.method === 'bank' ? { label: t('verifyReceipt'), onPress } : undefined,
-    );
-  });
-
-  function submitSale(): void {
-    if (!keypad.validateAmount()) return;
-    saveSale({ kind: 'sale', amount: keypad.amount, method, category, customerId: parameters.customerId });
-  }
-
-  const footer = (
-    <>
-      <Keypad expression={keypad.expression} onChange={keypad.setExpression} />
-      <Button size="large" label={t('save')} onPress={submitSale} />
-    </>
-  );
+  const Entry = ENTRY_COMPONENTS[useShop().profile.features.saleEntry];
+  const form = useSaleForm();
+  // The previous sale's toast would cover the controls.
+  useEffect(() => hideToast(), []);
   return (
-    <Page title={t('common:terms.addSale', terms)} footer={footer}>
-      <KeypadDisplay {...keypad} />
-      <CategoryChips categories={settings.saleCategories} value={category} onChange={setCategory} />
-      <MethodControl methods={PAYMENT_METHODS} value={method} onChange={setMethod} />
-    </Page>
+    <>
+      <Entry form={form} />
+      <SaleSheets form={form} />
+    </>
   );
 }

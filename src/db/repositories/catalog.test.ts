@@ -49,6 +49,15 @@ test('quick items are ordered by their sales before today', () => {
   expect(device.staff.read(listQuickItems).map((item) => item.name)).toEqual(['Zaw', 'Doma', 'Milk']);
 });
 
+test('a search matches its words in any order and case', () => {
+  device.seed(
+    'catalogItem',
+    ['Rice, 25 kg', 'Flour, 25 kg'].map((name) => buildCatalogItem({ name })),
+  );
+
+  expect(device.staff.read(listCatalogItems, ' 25 RICE')).toMatchObject([{ name: 'Rice, 25 kg' }]);
+});
+
 test('staff cannot change the catalogue', () => {
   expect(() => device.staff.write(saveCatalogItem, buildCatalogItem())).toThrow(PermissionError);
 });

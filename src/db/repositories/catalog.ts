@@ -5,6 +5,7 @@ import { addToDate, toLocalDate } from '@/domain/dates';
 import { assertValidAmount } from '@/domain/money';
 import { assertOwner } from '@/domain/permissions';
 import type { CatalogItem } from '@/domain/records';
+import { normalizeSearchText } from '@/domain/search-text';
 
 import { sumOrZero } from '../aggregates';
 import type { ReadContext, WriteContext } from '../context';
@@ -19,14 +20,20 @@ const QUICK_ITEM_WINDOW_DAYS = 7;
 /** An item without an `id` is new. */
 export type CatalogItemFields = Omit<CatalogItem, 'id' | 'updatedAt'> & { id?: string };
 
-/** Returns the items on sale in the order of the shop's categories, then by name. */
-export function listCatalogItems({ database }: ReadContext): CatalogItem[] {
+/** Returns the items whose name has every word of `search`, in the order of the shop's categories, then by name. */
+export function listCatalogItems({ database }: ReadContext, search = ''): CatalogItem[] {
   const { saleCategories } = getShop(database).settings;
   const getCategoryIndex = ({ category }: CatalogItem): number => {
     const index = saleCategories.indexOf(category ?? '');
     return index === -1 ? saleCategories.length : index;
   };
-  const items = database.select().from(catalogItems).where(eq(catalogItems.archived, false)).all();
+  const words = normalizeSearchText(search).split(' ');
+  const items = database
+    .select()
+    .from(catalogItems)
+    .where(eq(catalogItems.archived, false))
+    .all()
+    .filter((item) => words.every((word) => item.name.toLowerCase().includes(word)));
   return sortBy(items, [getCategoryIndex, (item) => item.category ?? '', (item) => item.name.toLowerCase()]);
 }
 

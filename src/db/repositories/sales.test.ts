@@ -41,6 +41,12 @@ test('a plain amount is saved as one cash sale', () => {
   ]);
 });
 
+test('a plain amount beside lines is saved as one more item', () => {
+  expect(saveSale({ lines: [buildSaleLine({ unitPrice: 90_00 })], plainAmount: 35_00 })).toMatchObject([
+    { amount: 125_00, items: [{ name: 'Red rice' }, { name: 'Other amount', amount: 35_00 }] },
+  ]);
+});
+
 test('a split payment is one group with the items and discount on its credit part', () => {
   const parts = saveSale({
     ...ON_CREDIT,

@@ -3,25 +3,21 @@ import { sortBy } from 'es-toolkit';
 import { BUSINESS_PROFILES } from '@/constants/business-types';
 import { moveToDate } from '@/domain/dates';
 import { getDefaultDueDate } from '@/domain/open-debts';
-import type { Customer, Transaction } from '@/domain/records';
-import { allocatePayments, findSaleError, formatBillNumber, type SaleDraft } from '@/domain/sale-draft';
-import { toLineItem } from '@/domain/sale-lines';
+import type { Transaction } from '@/domain/records';
+import {
+  allocatePayments,
+  findSaleError,
+  formatBillNumber,
+  listLineItems,
+  type SaleDraft,
+} from '@/domain/sale-draft';
 
 import type { ReadContext, WriteContext } from '../context';
-import { findRecord, getRecord } from '../record-store';
-import { getCustomerBalance } from './balances';
+import { getRecord } from '../record-store';
+import { findCustomerAccount } from './customer-accounts';
 import { getDeviceState, updateDeviceState } from './device-state';
 import { getShop } from './shop';
 import { createTransaction } from './transactions';
-
-export interface SaleCustomer extends Customer {
-  balance: number;
-}
-
-export function findSaleCustomer({ database }: ReadContext, customerId: string | null): SaleCustomer | null {
-  const customer = customerId === null ? null : findRecord(database, 'customer', customerId);
-  return customer && { ...customer, balance: getCustomerBalance(database, customer.id) };
-}
 
 /** Each device has its own series, so bills written offline never share a number. */
 export function getNextBillNumber({ database }: ReadContext): string {
@@ -46,13 +42,13 @@ export function createSale(context: WriteContext, draft: SaleDraft): Transaction
   if (errorCode !== null) throw new RangeError(`draft is invalid: ${errorCode}`);
 
   const { features } = BUSINESS_PROFILES[getShop(context.database).business.type];
-  const customer = findSaleCustomer(context, draft.customerId);
+  const customer = draft.customerId === null ? null : findCustomerAccount(context, draft.customerId);
   const payments = allocatePayments(draft, customer?.balance ?? 0);
   const occurredAt = draft.date ? moveToDate(context.now, draft.date) : context.now;
   const termsDueDate = features.hasPaymentTerms && customer ? getDefaultDueDate(customer, occurredAt) : null;
   const firstPartFields = {
     id: context.createId(),
-    items: draft.lines.map(toLineItem),
+    items: listLineItems(draft),
     discount: draft.discount,
   };
   const sharedFields = {

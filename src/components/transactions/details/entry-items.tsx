@@ -9,17 +9,16 @@ import { Column, Divider, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { EntryDetails } from '@/db/repositories/entry-details';
 import { computeUnitemizedAmount } from '@/domain/entry-correction';
-import { formatQuantity } from '@/domain/line-items';
-import { formatAmount } from '@/domain/money';
+import { formatLineCalculation } from '@/domain/line-items';
 import type { LineItem } from '@/domain/records';
 
-function ItemLine({ name, quantity, unit, unitPrice, amount }: LineItem): ReactNode {
+export function ItemLine({ amount, ...item }: LineItem): ReactNode {
   return (
     <Row gap="lg" align="flex-start">
       <Column grow>
-        <Text>{name}</Text>
+        <Text>{item.name}</Text>
         <Text variant="footnote" color="muted">
-          {`${formatQuantity(quantity, unit)} × ${formatAmount(unitPrice)}`}
+          {formatLineCalculation(item)}
         </Text>
       </Column>
       <AmountText amount={amount} />

@@ -1,0 +1,1 @@
+export { SaleDocumentScreen as default } from '@/components/sales/document/sale-document-screen';

@@ -1,0 +1,79 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type IconButtonProps } from '@/components/ui/button';
+import { formatDayLabel, formatShortDate } from '@/components/ui/date-labels';
+import { Row } from '@/components/ui/layout';
+import { Page } from '@/components/ui/page';
+import { sumByMethod } from '@/domain/sale-draft';
+import { useShop } from '@/hooks/use-shop';
+
+import type { SaleFormProps } from './use-sale-form';
+
+function SaleButtons({ form }: SaleFormProps): ReactNode {
+  const { t } = useTranslation('sales');
+  const { terms } = useShop();
+  const { method } = form.draft;
+  return (
+    <Row gap="sm">
+      <Button
+        size="large"
+        variant="outline"
+        label={method === 'credit' ? t('payment.paidNow', terms) : t('payment.split')}
+        onPress={() => form.openSheet({ name: 'payment' })}
+      />
+      {(method === 'cash' || sumByMethod(form.payments, 'cash') > 0) && (
+        <Button
+          size="large"
+          variant="outline"
+          label={t('change.open')}
+          onPress={() => form.openSheet({ name: 'change' })}
+        />
+      )}
+      <Button size="large" grow label={t('save', terms)} onPress={form.submitSale} />
+    </Row>
+  );
+}
+
+interface SalePageProps extends SaleFormProps {
+  billNumber?: string;
+  action?: IconButtonProps;
+  /** Pinned above the buttons. */
+  controls: ReactNode;
+  children: ReactNode;
+}
+
+/** The header's caption repeats what was set in a sheet and would otherwise be out of sight. */
+export function SalePage({ form, billNumber, action, controls, children }: SalePageProps): ReactNode {
+  const { t } = useTranslation(['sales', 'common']);
+  const { terms, today } = useShop();
+  const { date, dueDate, method, reference, note } = form.draft;
+  const captionParts = [
+    billNumber,
+    date && formatDayLabel(date, today),
+    method === 'credit' && dueDate && t('payment.dueOn', { date: formatShortDate(dueDate, today) }),
+    reference,
+    note,
+  ];
+  const detailsAction: IconButtonProps = {
+    icon: 'create-outline',
+    label: t('details'),
+    onPress: () => form.openSheet({ name: 'details' }),
+  };
+  return (
+    <Page
+      title={t('common:terms.addSale', terms)}
+      caption={compact(captionParts).join(' · ')}
+      actions={compact([action, detailsAction])}
+      footer={
+        <>
+          {controls}
+          <SaleButtons form={form} />
+        </>
+      }
+    >
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CatalogRow } from '@/components/catalog/catalog-row';
+import { useCatalog } from '@/components/catalog/use-catalog';
+import { ItemRow } from '@/components/ui/item-row';
+import { ContentColumn } from '@/components/ui/layout';
+import { QueryView } from '@/components/ui/query-view';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { SearchField } from '@/components/ui/text-field';
+import { QUANTITY_SCALE } from '@/domain/line-items';
+import { getItemLine, type SaleLine } from '@/domain/sale-lines';
+import { useServices } from '@/hooks/use-runtime';
+import { useShop } from '@/hooks/use-shop';
+
+import type { SaleFormProps } from '../use-sale-form';
+
+const MAX_ROW_COUNT = 40;
+
+export function CatalogSheet({ form }: SaleFormProps): ReactNode {
+  const { t } = useTranslation(['sales', 'catalog']);
+  const { terms } = useShop();
+  const { crypto } = useServices();
+  const [search, setSearch] = useState('');
+  const query = useCatalog(search);
+  const name = search.trim();
+  const hiddenCount = (query.data?.length ?? 0) - MAX_ROW_COUNT;
+
+  function editLine(line: SaleLine): void {
+    form.openSheet({ name: 'line', line: { ...line, quantity: line.quantity || QUANTITY_SCALE } });
+  }
+
+  return (
+    <Sheet title={t('items.add', terms)} onClose={form.closeSheet} isFlush isTall>
+      <ContentColumn>
+        <SearchField placeholder={t('catalog:search')} value={search} onChangeText={setSearch} />
+      </ContentColumn>
+      <ItemRow
+        icon="add"
+        titleColor="accent"
+        title={name === '' ? t('items.addCustom') : t('items.addNamed', { name })}
+        caption={t('items.customHint')}
+        onPress={() =>
+          editLine({ id: crypto.createId(), name, quantity: 0, unit: null, unitPrice: 0, category: null })
+        }
+      />
+      <QueryView query={query}>
+        {(items) =>
+          items
+            .slice(0, MAX_ROW_COUNT)
+            .map((item) => (
+              <CatalogRow
+                key={item.id}
+                item={item}
+                onPress={() => editLine(getItemLine(form.draft.lines, item))}
+              />
+            ))
+        }
+      </QueryView>
+      {hiddenCount > 0 && (
+        <Text variant="footnote" color="muted" align="center">
+          {t('items.moreHint', { count: hiddenCount })}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
