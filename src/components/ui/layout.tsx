@@ -13,16 +13,8 @@ export interface LayoutProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({
-  gap = 'none',
-  align,
-  justify,
-  grow,
-  wrap,
-  style,
-  ...props
-}: LayoutProps): ReactNode {
-  const alignment = { gap: SPACING[gap], alignItems: align, justifyContent: justify };
+export function Column({ gap, align, justify, grow, wrap, style, ...props }: LayoutProps): ReactNode {
+  const alignment = { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify };
   return <View style={[alignment, grow && styles.grow, wrap && styles.wrap, style]} {...props} />;
 }
 
