@@ -25,7 +25,7 @@ function BarRow({ bar, maxAmount }: { bar: RankedBar; maxAmount: number }): Reac
           <Text numberOfLines={1} style={styles.label}>
             {bar.label}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.detail}>
             {bar.detail}
           </Text>
         </Row>
@@ -54,4 +54,8 @@ export function RankedBars({ bars }: { bars: RankedBar[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET }, label: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET },
+  label: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
+});
