@@ -24,7 +24,7 @@ const TALL_WINDOW_HEIGHT = 760;
 interface KeypadProps {
   /** What has been typed, such as "3×45+120"; `evaluateExpression` gives its amount. */
   expression: string;
-  onChange: (expression: string) => void;
+  onChange: (expression: string, key: KeypadKey) => void;
 }
 
 /** The amount keypad, which also adds and multiplies. It belongs in a page's footer, above Save. */
@@ -37,7 +37,7 @@ export function Keypad({ expression, onChange }: KeypadProps): ReactNode {
 
   function pressKey(key: KeypadKey): void {
     playHaptic('key');
-    onChange(applyKey(expression, key));
+    onChange(applyKey(expression, key), key);
   }
 
   return (
