@@ -1,3 +1,4 @@
+import { lowerFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +8,14 @@ import { Section } from '@/components/ui/card';
 import { formatRangeLabel } from '@/components/ui/date-labels';
 import { ItemRow, RowGroup } from '@/components/ui/item-row';
 import { PROFIT_SIDES, type ProfitReport, type ProfitTotals } from '@/db/repositories/profit';
+import type { DateRange, LocalDate } from '@/domain/dates';
 import { formatAmount } from '@/domain/money';
 import { useShop } from '@/hooks/use-shop';
+
+/** For the middle of a sentence: "yesterday" or "1 Dec – 9 Dec". */
+export function formatRangeInSentence(range: DateRange, today: LocalDate): string {
+  return lowerFirst(formatRangeLabel(range, today));
+}
 
 function ChangeRow({ name, report }: { name: keyof ProfitTotals; report: ProfitReport }): ReactNode {
   const { t } = useTranslation('profit');
@@ -37,7 +44,7 @@ function ChangeRow({ name, report }: { name: keyof ProfitTotals; report: ProfitR
 
 export function PeriodComparison({ report }: { report: ProfitReport }): ReactNode {
   const { t } = useTranslation('profit');
-  const range = formatRangeLabel(report.comparison.range, useShop().today);
+  const range = formatRangeInSentence(report.comparison.range, useShop().today);
   return (
     <Section title={t('comparison.title', { range })}>
       <RowGroup hasTiles={false}>

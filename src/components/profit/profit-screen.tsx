@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CountingAmount } from '@/components/ui/amount-text';
 import { Card, GradientCard, Section } from '@/components/ui/card';
-import { formatRangeLabel } from '@/components/ui/date-labels';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FigureTile } from '@/components/ui/figure-tile';
 import { Column, Row } from '@/components/ui/layout';
@@ -18,7 +17,7 @@ import { useLocalQuery } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
 import { CategoryBreakdown } from './category-breakdown';
-import { PeriodComparison } from './period-comparison';
+import { formatRangeInSentence, PeriodComparison } from './period-comparison';
 import { PeriodSelector } from './period-selector';
 import { ProfitBars } from './profit-bars';
 
@@ -28,7 +27,7 @@ function ProfitCard({ report: { totals, comparison } }: { report: ProfitReport }
   const direction = change > 0 ? 'higher' : 'lower';
   const values = {
     amount: formatAmount(Math.abs(change)),
-    range: formatRangeLabel(comparison.range, useShop().today),
+    range: formatRangeInSentence(comparison.range, useShop().today),
   };
   return (
     <GradientCard>
