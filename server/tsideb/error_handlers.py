@@ -32,7 +32,7 @@ def convert_exception(error: Exception) -> ApiError:
     if isinstance(error, RecursionError):
         return ApiError(ErrorCode.INVALID_REQUEST, "JSON is nested too deeply")
     if _is_outage(error):
-        logger.error("PostgreSQL or Redis is unavailable: %s", type(error).__name__)
+        logger.error("PostgreSQL or Redis is unavailable or overloaded: %s", type(error).__name__)
         return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "a backing service is unavailable; retry later")
     logger.error("unhandled exception", exc_info=error)
     return ApiError(ErrorCode.INTERNAL_ERROR, "internal server error")
