@@ -14,8 +14,8 @@ Value = TypeVar("Value", int, str)
 CHARACTER_SCORES = (0.0, 0.5, 0.8, 0.95, 1.0)
 CHARACTER_CONFIDENCES = (0.0, 0.25, 0.6, 0.92, 0.99)
 REPETITION_WEIGHT = 0.5
-# A rival costs nothing up to the first share of the winner's evidence, and half the confidence in a tie.
-RIVAL_EVIDENCE_SHARES = (0.65, 1.0)
+# A rival with nearly as much evidence as the winner halves the confidence.
+RIVAL_EVIDENCE_SHARES = (0.65, 0.95)
 RIVAL_FACTORS = (1.0, 0.5)
 
 

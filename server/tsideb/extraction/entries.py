@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 
-from tsideb.extraction.labels import Segment, split_labels
+from tsideb.extraction.labels import split_labels
 from tsideb.extraction.layout import Page
 from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import Role
@@ -35,25 +35,17 @@ def find_entries(page: Page) -> list[Entry]:
         if segment.role
     }
     entry_by_box: dict[TextBox, Entry] = {}
-    for segment in segments:
-        box = segment.box
-        entry = _find_enclosing_note(segment, entry_by_box) or labels.get(box)
-        entry = entry or _find_entry_beside(box, labels) or _find_entry_above(box, entry_by_box)
-        entry_by_box[box] = entry = entry or Entry(None, None)
-        if entry.label != box:
+    for box in (segment.box for segment in segments):
+        entry = labels.get(box)
+        if entry is None:
+            entry = (
+                _find_entry_beside(box, labels) or _find_entry_above(box, entry_by_box) or Entry(None, None)
+            )
             entry.values.append(box)
-            labels.pop(box, None)
+        entry_by_box[box] = entry
     entries = list(dict.fromkeys(entry_by_box.values()))
     _resolve_party_details(entries)
     return entries
-
-
-def _find_enclosing_note(segment: Segment, entry_by_box: dict[TextBox, Entry]) -> Entry | None:
-    """Return the note to which a label with a number belongs, as in "Remarks | Amount 5000"."""
-    if segment.role is None or not any(map(str.isdigit, segment.box.region.reading.text)):
-        return None
-    notes = {box: entry for box, entry in entry_by_box.items() if entry.role == "note" and not entry.values}
-    return _find_entry_beside(segment.box, notes)
 
 
 def _find_entry_beside(box: TextBox, labels: dict[TextBox, Entry]) -> Entry | None:
@@ -88,6 +80,10 @@ def _find_entry_above(box: TextBox, entry_by_box: dict[TextBox, Entry]) -> Entry
     if not boxes_above or _follows_unknown_label(box, entry_by_box):
         return None
     nearest = min(boxes_above, key=lambda other: measure_gap(other) + 2 * measure_indent(other))
+    line_end = next(other for other in reversed(entry_by_box) if other.region is nearest.region)
+    if entry_by_box[nearest].values:
+        # A sentence continues from the end of the line above.
+        nearest = line_end
     entry = entry_by_box[nearest]
     if nearest == entry.label and entry.values and entry.values[0].left > box.right:
         # In a table, text in the column of labels is an unknown label.

@@ -15,10 +15,11 @@ from tsideb.extraction.fields.times import find_time
 from tsideb.extraction.layout import Page
 from tsideb.extraction.schemas import PaymentState, ReceiptKind
 from tsideb.extraction.system_text import remove_system_text
-from tsideb.extraction.text_boxes import TextBox, TextRegion
+from tsideb.extraction.text_boxes import TextRegion, get_lowest_score
 from tsideb.extraction.vocabulary import KEYWORDS, has_keyword
 
 CERTAIN_CONFIDENCE = 0.7
+CERTAIN_SCORE = 0.97
 
 TextCandidates = dict[str, list[Candidate[str]]]
 """Keyed by the field names of ExtractedFields."""
@@ -40,11 +41,12 @@ class FieldCandidates:
     def list_text_regions(self) -> list[TextRegion]:
         return [ranking[0].box.region for ranking in self.texts.values() if ranking]
 
-    def list_unconfirmed_boxes(self) -> list[TextBox]:
-        """Return the box of each field's winner, unless other text corroborates it."""
-        text_winners = [ranking[0] for ranking in self.texts.values() if ranking]
-        winners: list[Candidate[int] | Candidate[str]] = [*self.amounts[:1], *text_winners]
-        return [winner.box for winner in winners if not winner.is_corroborated]
+    def list_doubtful_regions(self) -> list[TextRegion]:
+        """An uncorroborated amount is always doubtful, because a lost decimal point lowers no score."""
+        winners: list[Candidate[int] | Candidate[str]] = [*self.amounts[:1]]
+        for ranking in self.texts.values():
+            winners += [winner for winner in ranking[:1] if get_lowest_score(winner.box) < CERTAIN_SCORE]
+        return [winner.box.region for winner in winners if not winner.is_corroborated]
 
 
 def extract_fields(page: Page, today: date) -> FieldCandidates:

@@ -30,17 +30,31 @@ class Segment:
 def split_labels(boxes: list[TextBox]) -> list[Segment]:
     """Return the segments of `boxes` in reading order. A label that wraps becomes one segment."""
     segments: list[Segment] = []
-    remaining = list(boxes)
-    while remaining:
-        box = remaining.pop(0)
-        for other in remaining:
-            if wrapped_label := _join_wrapped_label(box, other):
-                segments.append(wrapped_label)
-                remaining.remove(other)
-                break
+    remaining_boxes = list(boxes)
+    while remaining_boxes:
+        box = remaining_boxes.pop(0)
+        if segments and _is_note_value(box, segments[-1]):
+            segments.append(Segment(box))
+        elif wrapped_label := _pop_wrapped_label(box, remaining_boxes):
+            segments.append(wrapped_label)
         else:
             segments += _split_box(box)
     return segments
+
+
+def _is_note_value(box: TextBox, previous: Segment) -> bool:
+    """Tell "Remarks | Amount 5000" from the column headings "Purpose | Date"."""
+    is_beside = abs(box.center_y - previous.box.center_y) < previous.box.height / 2
+    return previous.role == "note" and is_beside and any(map(str.isdigit, box.text))
+
+
+def _pop_wrapped_label(box: TextBox, remaining_boxes: list[TextBox]) -> Segment | None:
+    """Return the label that `box` starts, and remove its second line from `remaining_boxes`."""
+    for other in remaining_boxes:
+        if wrapped_label := _join_wrapped_label(box, other):
+            remaining_boxes.remove(other)
+            return wrapped_label
+    return None
 
 
 def _join_wrapped_label(upper: TextBox, lower: TextBox) -> Segment | None:
@@ -50,7 +64,9 @@ def _join_wrapped_label(upper: TextBox, lower: TextBox) -> Segment | None:
         return None
     text = f"{upper.text} {lower.text}"
     match = match_label(text)
-    if match is None or len(normalize_phrase(lower.text)) <= match[1] or re.search(r"\d", text):
+    # With more tolerance, "To Account" above "Date" would pass for "To Account Name".
+    max_edit_distance = 0 if match_label(lower.text) or len(lower.text) == 1 else 1
+    if match is None or match[1] > max_edit_distance or re.search(r"\d|:.*\w", text):
         return None
     box = replace(
         upper,
@@ -87,7 +103,8 @@ def _match_label_at(text: str, words: list[re.Match[str]], is_mid_line: bool) ->
     matches: list[tuple[int, Role, int]] = []
     for word in words:
         phrase, rest = text[words[0].start() : word.end()], text[word.end() :]
-        if word[0].isdigit() or (word[0].lower() in CURRENCY_WORDS and re.match(r"[\s.]*\d", rest)):
+        is_currency = word[0].lower() in CURRENCY_WORDS and re.match(r"[\s.]*\d", rest)
+        if word[0].isdigit() or is_currency or ":" in phrase:
             break
         match = match_label(phrase)
         if match and _is_label_position(word[0], rest, is_mid_line, is_exact=match[1] == 0):

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from statistics import median
 
 import numpy as np
+from numpy.typing import NDArray
 
 from tsideb.extraction.text_boxes import TextBox, TextRegion
 
@@ -15,6 +16,7 @@ ROW_TOLERANCE = 0.55
 MAX_ICON_LENGTH = 2
 MIN_SHORT_TEXT_SCORE = 0.8
 MIN_SLOPE_SAMPLE_COUNT = 5
+SLOPE_FIT_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -64,17 +66,27 @@ def _straighten_regions(regions: list[TextRegion]) -> list[TextBox]:
     corners = (corners - corners.mean()) * cmath.rect(1, -cmath.phase((top_edges * abs(top_edges)).sum()))
     top_edges, centers = corners[:, 1] - corners[:, 0], corners.mean(axis=1)
     widths, heights = abs(top_edges), abs(corners[:, 3] - corners[:, 0])
-    center_ys = centers.imag
-    if len(regions) >= MIN_SLOPE_SAMPLE_COUNT:
-        # Under perspective the slope of a line changes linearly from the top of the page to the bottom.
-        weights = widths**1.5
-        terms = np.column_stack([np.ones(len(regions)), center_ys])
-        coefficients = np.linalg.lstsq(terms * weights[:, None], np.angle(top_edges) * weights)[0]
-        center_ys = center_ys - centers.real * (terms @ coefficients)
+    center_ys = _remove_perspective(centers, top_edges)
     return [
         TextBox(region.reading.text, region.reading.scores, x - width / 2, x + width / 2, y, height, region)
         for region, x, y, width, height in zip(regions, centers.real, center_ys, widths, heights, strict=True)
     ]
+
+
+def _remove_perspective(
+    centers: NDArray[np.complex128], top_edges: NDArray[np.complex128]
+) -> NDArray[np.float64]:
+    """Return the y at which each line crosses the page's vertical axis.
+
+    Under perspective a line's slope is linear in that y. Each fit refines the y for the next one.
+    """
+    center_ys = centers.imag
+    weights = abs(top_edges) ** 1.5
+    for _ in range(SLOPE_FIT_COUNT if len(centers) >= MIN_SLOPE_SAMPLE_COUNT else 0):
+        terms = np.column_stack([np.ones(len(centers)), center_ys])
+        coefficients = np.linalg.lstsq(terms * weights[:, None], np.angle(top_edges) * weights)[0]
+        center_ys = centers.imag - centers.real * (terms @ coefficients)
+    return center_ys
 
 
 def _fits_row(box: TextBox, row: Row) -> bool:

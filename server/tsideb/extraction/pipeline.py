@@ -34,7 +34,7 @@ def extract_receipt(data: bytes) -> Extraction:
     anchor_regions = candidates.list_text_regions() if candidates.is_certain_bill() else regions
     regions = read_deferred_regions(pixels, regions, anchor_regions)
     candidates = extract_fields(analyze_layout(regions), today)
-    regions = reread_doubtful_regions(pixels, regions, candidates.list_unconfirmed_boxes())
+    regions = reread_doubtful_regions(pixels, regions, candidates.list_doubtful_regions())
     candidates = extract_fields(analyze_layout(regions), today)
     height, width = pixels.shape
     return build_extraction(candidates, (width, height))

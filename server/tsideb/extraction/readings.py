@@ -6,12 +6,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 from statistics import fmean
 
-from rapidfuzz.distance import Levenshtein
+from rapidfuzz.distance import Editops, Levenshtein
 
 from tsideb.extraction.text_boxes import Reading
 
 ASCII_EQUIVALENTS = str.maketrans("•●∙・\u00d7\u2013\u2014\u2212\u2018\u2019…", "****X---''.")
 LOOK_ALIKE_CHARACTERS = str.maketrans("oil,", "011.")
+NUMBER_PART_PATTERN = re.compile(r"\d|(?<=\d)\.\d\d?\b")
 MIN_USEFUL_SCORE = 0.4
 """A character with a lower mean score counts against its reading."""
 
@@ -27,26 +28,36 @@ def normalize_reading(reading: Reading) -> Reading:
 
 def merge_readings(readings: Sequence[Reading]) -> Reading:
     """Return the reading that the others support best, with each score averaged over all readings."""
-    merged_readings = []
-    for reading in readings:
-        aligned_scores = [_align_scores(reading, other) for other in readings]
-        merged_readings.append(Reading(reading.text, tuple(map(fmean, zip(*aligned_scores, strict=True)))))
-    return max(merged_readings, key=lambda merged: sum(score - MIN_USEFUL_SCORE for score in merged.scores))
+
+    def measure_support(reading: Reading) -> float:
+        return sum(score - MIN_USEFUL_SCORE for other in readings for score in _align_scores(reading, other))
+
+    winner = max(readings, key=measure_support)
+    scores = [
+        map(min, _align_scores(winner, other), _limit_scores_at_gaps(winner, other)) for other in readings
+    ]
+    return Reading(winner.text, tuple(map(fmean, zip(*scores, strict=True))))
 
 
 def _align_scores(reading: Reading, other: Reading) -> list[float]:
     """Return the score that `other` gives each character of `reading`, 0 where they differ."""
-    text, other_text = (each.text.lower().translate(LOOK_ALIKE_CHARACTERS) for each in (reading, other))
-    scores = [0.0] * len(text)
-    opcodes = Levenshtein.opcodes(text, other_text)
-    for block in opcodes.as_matching_blocks():
+    scores = [0.0] * len(reading.text)
+    for block in _list_edits(reading, other).as_matching_blocks():
         scores[block.a : block.a + block.size] = other.scores[block.b : block.b + block.size]
-    for edit in opcodes.as_editops():
-        # A digit or decimal point that only `other` has lowers the score of the neighbouring character.
-        if scores and edit.tag == "insert" and re.match(r"\d|\.\d\d?\b", other.text[edit.dest_pos :]):
-            index = min(edit.src_pos, len(scores) - 1)
-            if text[index - 1 : index].isdigit():
-                scores[index - 1] = 1 - other.scores[edit.dest_pos]
-            elif other.text[edit.dest_pos].isdigit():
-                scores[index] = 1 - other.scores[edit.dest_pos]
     return scores
+
+
+def _limit_scores_at_gaps(reading: Reading, other: Reading) -> list[float]:
+    """Return an upper limit for each score: low next to a digit or decimal point that only `other` has."""
+    limits = [1.0] * len(reading.text)
+    for edit in _list_edits(reading, other):
+        if edit.tag == "insert" and NUMBER_PART_PATTERN.match(other.text, edit.dest_pos):
+            for index in (edit.src_pos - 1, edit.src_pos):
+                if reading.text[index : index + 1].isdigit():
+                    limits[index] = 1 - other.scores[edit.dest_pos]
+    return limits
+
+
+def _list_edits(reading: Reading, other: Reading) -> Editops:
+    text, other_text = (each.text.lower().translate(LOOK_ALIKE_CHARACTERS) for each in (reading, other))
+    return Levenshtein.editops(text, other_text)

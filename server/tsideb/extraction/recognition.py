@@ -11,7 +11,7 @@ from tsideb.extraction.layout import group_rows
 from tsideb.extraction.ocr_engine import LINE_HEIGHT, recognize_line
 from tsideb.extraction.preprocessing import CropStyle, crop_line
 from tsideb.extraction.readings import merge_readings, normalize_reading
-from tsideb.extraction.text_boxes import Reading, TextBox, TextRegion, get_lowest_score
+from tsideb.extraction.text_boxes import Reading, TextRegion, get_lowest_score
 
 UNREAD = Reading("", ())
 MAX_LINE_COUNT = 300
@@ -24,7 +24,6 @@ CHARACTER_WIDTH = 15
 """Pixels of the crop. The model drops characters that are narrower."""
 WIDTH_SCALE_RANGE = (0.6, 1.2)
 MIN_FONT_SAMPLE_LENGTH = 8
-CERTAIN_SCORE = 0.97
 DOUBTFUL_SCORE = 0.8
 SECOND_READ_STYLES = (
     CropStyle(width_scale=1.35, margin_x=0.3, margin_y=0.1),
@@ -63,10 +62,10 @@ def read_deferred_regions(
 
 
 def reread_doubtful_regions(
-    pixels: MatLike, regions: list[TextRegion], field_boxes: list[TextBox]
+    pixels: MatLike, regions: list[TextRegion], field_regions: list[TextRegion]
 ) -> list[TextRegion]:
-    """Read again the `field_boxes` that are not certain and, unless the page is dense, its worst lines."""
-    selected = {box.region for box in field_boxes if get_lowest_score(box) < CERTAIN_SCORE}
+    """Read `field_regions` again and, unless the page is dense, its worst lines."""
+    selected = set(field_regions)
     remaining_cost: float = 0 if _is_dense(regions) else SECOND_READ_COST
     for region in sorted(regions, key=lambda region: get_lowest_score(region.reading)):
         is_doubtful = len(region.reading.text) > 1 and get_lowest_score(region.reading) < DOUBTFUL_SCORE

@@ -31,6 +31,9 @@ def parse_bill_lines(page: Page) -> list[BillLine]:
         if has_keyword(text, KEYWORDS["tax_summary"]):
             is_in_tax_summary = any(line.role in TOTAL_ROLES for line in lines)
         role = _find_role(join_text(_get_last_column(row))) or _find_role(text)
+        if role == "due":
+            # After a part payment, the amount due is only the remainder.
+            role = "ignored" if lines and lines[-1].role == "tendered" else "final_total"
         if role is None and not re.search(r"[A-Za-z]{4}", text):
             role = role_above
         amount = _find_row_amount(row, role)

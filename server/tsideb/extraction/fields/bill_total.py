@@ -39,11 +39,11 @@ def find_bill_total(page: Page) -> list[Candidate[int]]:
     lines = parse_bill_lines(page)
     adjusted_totals = _find_adjusted_totals(lines)
     net_payments = _compute_net_payments(lines)
-    amounts_in_words = {amount for row in page.rows if (amount := parse_amount_in_words(join_text(row)))}
+    amounts_in_words = [amount for row in page.rows if (amount := parse_amount_in_words(join_text(row)))]
     superseded_totals = set(adjusted_totals) | (_find_intermediate_totals(lines) - net_payments)
     candidates = []
     for candidate in _list_printed_amounts(lines) + _list_unprinted_totals(lines, net_payments):
-        for confirmed_values in (net_payments, set(adjusted_totals.values()), amounts_in_words):
+        for confirmed_values in (net_payments, set(adjusted_totals.values()), set(amounts_in_words[:1])):
             if candidate.value in confirmed_values:
                 evidence = add_evidence(candidate.evidence, ARITHMETIC_EVIDENCE)
                 candidate = replace(candidate, evidence=evidence, is_corroborated=True)

@@ -6,6 +6,7 @@ from tsideb.extraction.schemas import PaymentState, ReceiptKind
 from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, count_keywords, has_keyword
 
+SCREEN_STATE_BONUS = 2
 # In order of precedence: any sign of failure outweighs a word of success.
 STATE_BY_KEYWORD_GROUP: dict[str, PaymentState] = {
     "failed": "failed",
@@ -18,8 +19,10 @@ STATE_BY_KEYWORD_GROUP: dict[str, PaymentState] = {
 
 def classify_receipt(page: Page) -> ReceiptKind:
     text = join_text(page.boxes)
-    is_bill = count_keywords(text, KEYWORDS["bill"]) > count_keywords(text, KEYWORDS["screen"])
-    return "paper" if is_bill else "screenshot"
+    screen_score = count_keywords(text, KEYWORDS["screen"])
+    if has_keyword(text, KEYWORDS["screen_state"]):
+        screen_score += SCREEN_STATE_BONUS
+    return "paper" if count_keywords(text, KEYWORDS["bill"]) > screen_score else "screenshot"
 
 
 def find_payment_state(entries: list[Entry]) -> PaymentState | None:

@@ -18,7 +18,7 @@ from tsideb.extraction.vocabulary import normalize_phrase
 DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th)?"
 MONTH_NAME = r"(?P<month>[a-z][a-z01][a-z]{1,7}|0ct[a-z]*|ju1)"
 # The space between a date and its time is often lost.
-YEAR = r"(?P<year>20\d\d|\d\d(?=\d\d:\d\d)|\d\d(?![\d:]|\.\d))"
+YEAR = r"(?P<year>20\d\d|\d\d(?=\d\d:\d\d)|\d\d(?![\d:]|[.-]\d(?!\d:)))"
 EVIDENCE_BY_PATTERN = {
     rf"(?<!\d){DAY}[\s./-]*{MONTH_NAME}[\s.,/'-]*{YEAR}": 0.8,
     rf"(?<![a-z]){MONTH_NAME}[\s.]*{DAY}[\s,.']+{YEAR}": 0.8,

@@ -9,11 +9,11 @@ from tsideb.extraction.fields.digits import LOOK_ALIKE_DIGITS
 from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, VOCABULARY, Role, has_keyword
 
-# Digits before an @ belong to a UPI address, and 8 or 10 bare digits are a phone number.
+# Digits before an @ belong to a UPI address, and a phone number has 8 or 10 digits after its country code.
 ACCOUNT_PATTERN = re.compile(
     r"""
     (?: (?:[Xx]{2}|\dX|\*|\.{3}) [\s-]* | (?i:ending(?:\sin|\swith)?|bank|ltd\.?) [\s(-]+
-        | (?<![\w+]) (?=\d{9}\b|\d{11,18}\b) )
+        | (?<![\w+]) (?=\d{9}\b|\d{11,18}\b) (?!91[6-9]\d{9}\b|975\d{8}\b) )
     (?P<digits> [\dOIl]*\d[\dOIl]* ) (?! [\w*] | [\s-]+[X*\d]{2} | \S*\s?@ )
     """,
     re.VERBOSE,
@@ -24,16 +24,13 @@ NAME_PATTERN = re.compile(
 )
 NAME_END_PATTERN = re.compile(r" (?:with|on|via|at|is|was|has|for)\b.*|[. ]+$")
 ADDRESS_PATTERN = re.compile(r"\S*\s?@.*|\S*[X*x]{3}\S*")
-NON_NAME_KEYWORDS = (
-    tuple(
-        keyword for group in ("bank", "action", "failed", "pending", "success") for keyword in KEYWORDS[group]
-    )
-    + VOCABULARY.suffixes["account"]
-)
+ACCOUNT_KEYWORDS = KEYWORDS["bank"] + VOCABULARY.suffixes["account"]
+INTERFACE_KEYWORDS = KEYWORDS["action"] + KEYWORDS["failed"] + KEYWORDS["pending"] + KEYWORDS["success"]
 LABEL_EVIDENCE = 0.9
 MID_LINE_LABEL_EVIDENCE = 0.55
 HEADING_EVIDENCE = 0.55
 MIN_NAME_LENGTH = 3
+MAX_LOWERCASE_WORD_COUNT = 2
 MIN_ENDING_LENGTH = 2
 MAX_ENDING_LENGTH = 4
 MAX_PARTY_LINE_COUNT = 4
@@ -45,8 +42,8 @@ def find_party_name(entries: list[Entry], role: Role) -> list[Candidate[str]]:
         Candidate(" ".join(name.text.split()), name, _get_evidence(entry))
         for entry in entries
         if entry.role == role
-        for box in entry.values[:MAX_PARTY_LINE_COUNT]
-        if (name := _find_name(box))
+        for index, box in enumerate(entry.values[:MAX_PARTY_LINE_COUNT])
+        if (name := _find_name(box)) and not _is_interface_text(name.text, is_first_line=index == 0)
     ]
     return rank_candidates(candidates)[:1]
 
@@ -72,10 +69,18 @@ def _get_evidence(entry: Entry) -> float:
     return MID_LINE_LABEL_EVIDENCE if entry.is_mid_line else LABEL_EVIDENCE
 
 
+def _is_interface_text(text: str, is_first_line: bool) -> bool:
+    """Tell a button or a sentence from a name. The line next to the label may be "Success Store"."""
+    words = text.split()
+    if is_first_line and len(words) > 1:
+        return False
+    return has_keyword(text, INTERFACE_KEYWORDS) or sum(map(str.islower, words)) > MAX_LOWERCASE_WORD_COUNT
+
+
 def _find_name(box: TextBox) -> TextBox | None:
     match = NAME_PATTERN.search(ADDRESS_PATTERN.sub(lambda address: "0" * len(address[0]), box.text))
     name = NAME_END_PATTERN.sub("", match["name"]) if match else ""
-    if match is None or len(name) < MIN_NAME_LENGTH or has_keyword(name, NON_NAME_KEYWORDS):
+    if match is None or len(name) < MIN_NAME_LENGTH or has_keyword(name, ACCOUNT_KEYWORDS):
         return None
     return box.slice_text(match.start("name"), match.start("name") + len(name))
 

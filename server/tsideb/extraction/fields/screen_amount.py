@@ -10,7 +10,7 @@ from tsideb.extraction.confidence import Candidate, add_evidence, rank_candidate
 from tsideb.extraction.entries import Entry
 from tsideb.extraction.fields.money import Amount, find_amounts, parse_amount_in_words
 from tsideb.extraction.text_boxes import TextBox
-from tsideb.extraction.vocabulary import Role
+from tsideb.extraction.vocabulary import KEYWORDS, Role, has_keyword
 
 EVIDENCE_BY_ROLE: dict[Role | None, float] = {"amount": 0.85, "total": 0.3}
 EXCLUDED_ROLES = ("other_amount", "note")
@@ -19,6 +19,7 @@ CURRENCY_EVIDENCE = 0.4
 OWN_LINE_EVIDENCE = 0.3
 SEPARATOR_EVIDENCE = 0.15
 WORDS_EVIDENCE = 0.5
+SOLE_AMOUNT_EVIDENCE = 0.25
 RELATIVE_HEIGHTS = (1.15, 2.0)
 HEIGHT_EVIDENCES = (0.0, 0.75)
 RUPEE_LOOK_ALIKES = "23789"
@@ -31,9 +32,13 @@ def find_screen_amount(entries: list[Entry], line_height: float) -> list[Candida
         for index, box in enumerate(entry.values):
             # Lines after the first may be unlabelled text that merely follows the value.
             role = entry.role if index == 0 or not re.search(r"\d|\w{4}", entry.values[0].text) else None
-            if role not in EXCLUDED_ROLES:
+            is_unlabelled_balance = role is None and has_keyword(box.text, KEYWORDS["other_amount"])
+            if role not in EXCLUDED_ROLES and not is_unlabelled_balance:
                 candidates += _list_candidates(box, role, line_height)
-    return rank_candidates(candidates)
+    ranking = rank_candidates(candidates)
+    if len(ranking) == 1 and ranking[0].evidence >= CURRENCY_EVIDENCE:
+        return [replace(ranking[0], evidence=add_evidence(ranking[0].evidence, SOLE_AMOUNT_EVIDENCE))]
+    return ranking
 
 
 def _list_candidates(box: TextBox, role: Role | None, line_height: float) -> Iterator[Candidate[int]]:
