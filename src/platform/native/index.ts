@@ -17,11 +17,17 @@ import { secretStore } from './secrets';
 import { sharingService } from './sharing';
 import { systemClock } from './system-clock';
 
-export function createNativeServices(): PlatformServices {
+function getApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the bundle is built');
+  if (!apiUrl?.startsWith(__DEV__ ? 'http' : 'https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be set, with https in a release build; got ${apiUrl}`);
+  }
+  return apiUrl;
+}
+
+export function createNativeServices(): PlatformServices {
   return {
-    apiUrl,
+    apiUrl: getApiUrl(),
     deviceDescription: {
       label: Device.modelName?.slice(0, MAX_LENGTH.name) ?? i18n.t('unnamedDevice'),
       kind: Device.deviceType === Device.DeviceType.TABLET ? 'tablet' : 'phone',
