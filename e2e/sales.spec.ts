@@ -111,7 +111,10 @@ test('changes to the price list appear among the quick items', async ({ app, sho
   await app.pressButton('Add sale');
   await salePage.addItem('Doma');
   await salePage.addItem('Milk');
+  await app.pressKeys('×');
+  await app.pressButton('One more Milk');
+  await salePage.closeSheet();
 
-  await expectFigures(app, { Amount: 'Nu 115.50' });
+  await expectFigures(app, { Amount: 'Nu 201.00' });
   await expect(app.getRow('Zaw')).toBeHidden();
 });

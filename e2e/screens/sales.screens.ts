@@ -7,7 +7,7 @@ import { test } from '../support/fixtures';
 test('retail sale entry', async ({ app }) => {
   const salePage = new SalePage(app);
   await app.signIn(TEST_LOGINS.retail);
-  await app.getSection(/^Top items/).scrollIntoViewIfNeeded();
+  await app.getSection(/^Top items/).evaluate((section) => section.scrollIntoView());
   await captureScreen(app, 'sale-retail-widget');
   await app.pressButton('Add sale');
   await captureScreen(app, 'sale-retail-empty');
@@ -40,7 +40,7 @@ test('retail sale entry', async ({ app }) => {
 test('service sale entry', async ({ app, page }) => {
   const salePage = new SalePage(app);
   await app.signIn(TEST_LOGINS.service);
-  await app.getSection('Takings by worker').scrollIntoViewIfNeeded();
+  await app.getSection('Takings by worker').evaluate((section) => section.scrollIntoView());
   await captureScreen(app, 'sale-service-widget');
   await app.pressButton('Add sale');
   await captureScreen(app, 'sale-service-empty');
@@ -57,7 +57,7 @@ test('service sale entry', async ({ app, page }) => {
 test('wholesale bill entry', async ({ app }) => {
   const salePage = new SalePage(app);
   await app.signIn(TEST_LOGINS.wholesale);
-  await app.getSection(/^Top buyers/).scrollIntoViewIfNeeded();
+  await app.getSection(/^Top buyers/).evaluate((section) => section.scrollIntoView());
   await captureScreen(app, 'sale-wholesale-widget');
   await app.pressButton('Add bill');
   await app.pressButton('Save bill');
@@ -67,7 +67,7 @@ test('wholesale bill entry', async ({ app }) => {
   await salePage.addGoods('Rice, 25 kg', '10');
   await app.pressButton('Add goods');
   await captureScreen(app, 'sale-wholesale-goods');
-  await app.getRow('Dried chillies').click();
+  await app.getRow('Dried chillies', app.getDialog('Add goods')).click();
   await app.getField('Quantity').fill('2.5');
   await captureScreen(app, 'sale-wholesale-line');
   await salePage.closeSheet('Add');

@@ -10,7 +10,7 @@ export interface SaleFigures {
   items: LineItem[];
   subtotal: number;
   discount: number;
-  /** What an edit or void of one part, or a till's surcharge, adds to the items' price. */
+  /** Positive for an amount charged beside the items; negative after a part was lowered or voided. */
   adjustment: number;
   total: number;
   /** Empty for a voided sale. */

@@ -1,21 +1,12 @@
 import { sumBy } from 'es-toolkit';
 
 import type { LocalDate } from './dates';
-import { MAX_LINE_ITEM_COUNT, QUANTITY_SCALE, sumLineItems } from './line-items';
+import { MAX_LINE_ITEM_COUNT, sumLineItems } from './line-items';
 import { MAX_AMOUNT } from './money';
-import {
-  type LineItem,
-  MONEY_METHODS,
-  type MoneyMethod,
-  PAYMENT_METHODS,
-  type PaymentMethod,
-} from './records';
+import { MONEY_METHODS, type MoneyMethod, PAYMENT_METHODS, type PaymentMethod } from './records';
 import { type SaleLine, toLineItem } from './sale-lines';
 
 const BILL_SEQUENCE_LENGTH = 4;
-
-/** Stored in the record, like a default category, and so not translated. */
-export const PLAIN_AMOUNT_ITEM_NAME = 'Other amount';
 
 /** An unsaved sale, the same in every business type. */
 export interface SaleDraft {
@@ -65,16 +56,6 @@ export const EMPTY_SALE_DRAFT: SaleDraft = {
   note: '',
   date: null,
 };
-
-/** Beside lines, the plain amount is an item too, so that the items add up to the subtotal. */
-export function listLineItems({ lines, plainAmount: amount }: SaleDraft): LineItem[] {
-  const items = lines.map(toLineItem);
-  if (items.length === 0 || amount === 0) return items;
-  return [
-    ...items,
-    { name: PLAIN_AMOUNT_ITEM_NAME, quantity: QUANTITY_SCALE, unit: null, unitPrice: amount, amount },
-  ];
-}
 
 export function computeSubtotal({ lines, plainAmount }: SaleDraft): number {
   return sumLineItems(lines.map(toLineItem)) + plainAmount;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/icon';
 import { ItemRow } from '@/components/ui/item-row';
 import { Text } from '@/components/ui/text';
 import { formatAmount } from '@/domain/money';
@@ -16,7 +15,6 @@ export function CatalogRow({ item, onPress }: { item: CatalogItem; onPress: () =
   const { t } = useTranslation('catalog');
   return (
     <ItemRow
-      leading={<Avatar name={item.name} tone="neutral" />}
       title={item.name}
       onPress={onPress}
       trailing={

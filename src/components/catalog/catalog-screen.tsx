@@ -47,6 +47,7 @@ export function CatalogScreen(): ReactNode {
       )}
       <PagedList
         query={query}
+        hasTiles={false}
         getGroup={(item) => ({ title: item.category ?? t('noCategory') })}
         renderItem={(item) => <CatalogRow item={item} onPress={() => setEditor({ item })} />}
         empty={

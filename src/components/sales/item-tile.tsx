@@ -65,16 +65,16 @@ export function ItemTile({
 const useStyles = createStyles(({ colors }) => ({
   tile: { borderRadius: RADIUS.md, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   compactTile: {
-    width: 116,
+    width: 108,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
   },
   largeTile: {
     flexGrow: 1,
-    minHeight: 76,
+    minHeight: 68,
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     padding: SPACING.md,
   },
   dashedTile: { borderStyle: 'dashed', borderColor: colors.accent },

@@ -4,7 +4,6 @@ import { uniq } from 'es-toolkit';
 import { toLocalDate } from '@/domain/dates';
 import { isRevenueKind } from '@/domain/effects';
 import type { Transaction } from '@/domain/records';
-import { PLAIN_AMOUNT_ITEM_NAME } from '@/domain/sale-draft';
 
 import { isAmong, selectRows } from '../bulk';
 import type { Database } from '../database';
@@ -25,8 +24,7 @@ function listChanges(transaction: Transaction, sign: number): SaleTotalRow[] {
     quantity: 0,
     saleCount: isFirstPart ? sign : 0,
   };
-  const namedItems = transaction.items.filter((item) => item.name !== PLAIN_AMOUNT_ITEM_NAME);
-  const changes = namedItems.map((item): SaleTotalRow => ({
+  const changes = transaction.items.map((item): SaleTotalRow => ({
     dimension: 'item',
     date,
     subject: item.name,

@@ -2,6 +2,7 @@ import { and, between, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/dates';
 import { assertOwner } from '@/domain/permissions';
+import type { Customer } from '@/domain/records';
 
 import { sumOrZero } from '../aggregates';
 import { isAmong } from '../bulk';
@@ -12,6 +13,7 @@ const TOP_COUNT = 5;
 
 type SaleTotalRow = typeof dailySaleTotals.$inferSelect;
 export type SaleTotal = Omit<SaleTotalRow, 'dimension' | 'date'>;
+export type BuyerTotal = SaleTotal & Pick<Customer, 'name' | 'note'>;
 
 export function isSaleTotalIn(dimension: SaleTotalRow['dimension'], range: DateRange): SQL | undefined {
   return and(
@@ -51,10 +53,10 @@ export function listWorkerTakings(context: ReadContext, range: DateRange): SaleT
   return selectRanking(context, 'worker', range).all();
 }
 
-export function listTopBuyers(context: ReadContext, range: DateRange): (SaleTotal & { name: string })[] {
+export function listTopBuyers(context: ReadContext, range: DateRange): BuyerTotal[] {
   const totals = selectRanking(context, 'customer', range).limit(TOP_COUNT).all();
   const buyers = context.database
-    .select({ id: customers.id, name: customers.name })
+    .select({ id: customers.id, name: customers.name, note: customers.note })
     .from(customers)
     .where(
       isAmong(
@@ -65,6 +67,6 @@ export function listTopBuyers(context: ReadContext, range: DateRange): (SaleTota
     .all();
   return totals.flatMap((total) => {
     const buyer = buyers.find(({ id }) => id === total.subject);
-    return buyer ? [{ ...total, name: buyer.name }] : [];
+    return buyer ? [{ ...total, name: buyer.name, note: buyer.note }] : [];
   });
 }

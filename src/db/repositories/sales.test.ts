@@ -41,9 +41,9 @@ test('a plain amount is saved as one cash sale', () => {
   ]);
 });
 
-test('a plain amount beside lines is saved as one more item', () => {
+test('a plain amount beside lines raises the amount and adds no item', () => {
   expect(saveSale({ lines: [buildSaleLine({ unitPrice: 90_00 })], plainAmount: 35_00 })).toMatchObject([
-    { amount: 125_00, items: [{ name: 'Red rice' }, { name: 'Other amount', amount: 35_00 }] },
+    { amount: 125_00, items: [{ name: 'Red rice' }] },
   ]);
 });
 

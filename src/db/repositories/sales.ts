@@ -4,13 +4,8 @@ import { BUSINESS_PROFILES } from '@/constants/business-types';
 import { moveToDate } from '@/domain/dates';
 import { getDefaultDueDate } from '@/domain/open-debts';
 import type { Transaction } from '@/domain/records';
-import {
-  allocatePayments,
-  findSaleError,
-  formatBillNumber,
-  listLineItems,
-  type SaleDraft,
-} from '@/domain/sale-draft';
+import { allocatePayments, findSaleError, formatBillNumber, type SaleDraft } from '@/domain/sale-draft';
+import { toLineItem } from '@/domain/sale-lines';
 
 import type { ReadContext, WriteContext } from '../context';
 import { getRecord } from '../record-store';
@@ -48,7 +43,7 @@ export function createSale(context: WriteContext, draft: SaleDraft): Transaction
   const termsDueDate = features.hasPaymentTerms && customer ? getDefaultDueDate(customer, occurredAt) : null;
   const firstPartFields = {
     id: context.createId(),
-    items: listLineItems(draft),
+    items: draft.lines.map(toLineItem),
     discount: draft.discount,
   };
   const sharedFields = {

@@ -14,23 +14,23 @@ import { DueDateField } from '../due-date-field';
 import { LineRows } from '../line-rows';
 import { SalePage } from '../sale-page';
 import type { SaleFormProps } from '../use-sale-form';
+import { FrequentGoods } from './frequent-goods';
 
 export function BillEntry({ form }: SaleFormProps): ReactNode {
-  const { t } = useTranslation(['sales', 'catalog']);
+  const { t } = useTranslation('sales');
   const { terms } = useShop();
   const { data: billNumber } = useLocalQuery(['nextBillNumber'], getNextBillNumber);
   const { draft, openSheet } = form;
+  const isEmpty = draft.lines.length === 0 && draft.plainAmount === 0;
   const openCatalog = (): void => openSheet({ name: 'catalog' });
   return (
-    <SalePage
-      form={form}
-      billNumber={billNumber}
-      action={{ icon: 'add-circle-outline', label: t('catalog:search'), onPress: openCatalog }}
-      controls={<CheckoutControls form={form} />}
-    >
+    <SalePage form={form} billNumber={billNumber} controls={<CheckoutControls form={form} />}>
       <AccountCard form={form} />
-      <Section title={t('items.title', terms)}>
-        {(draft.lines.length > 0 || draft.plainAmount > 0) && <LineRows form={form} />}
+      <Section
+        title={t('items.title', terms)}
+        action={isEmpty ? undefined : { label: t('items.addLine'), onPress: openCatalog }}
+      >
+        {!isEmpty && <LineRows form={form} />}
         <Row gap="sm">
           <Button grow variant="secondary" icon="add" label={t('items.add', terms)} onPress={openCatalog} />
           <Button
@@ -41,6 +41,7 @@ export function BillEntry({ form }: SaleFormProps): ReactNode {
             onPress={() => openSheet({ name: 'amount' })}
           />
         </Row>
+        <FrequentGoods form={form} />
       </Section>
       {draft.method === 'credit' && <DueDateField form={form} />}
     </SalePage>

@@ -53,6 +53,17 @@ test('a service slip shows the advance that was used and what is left of it', ()
   });
 });
 
+test('an amount charged beside the items has its own row', () => {
+  const content = buildContent('retail', { items: [buildLineItem({ unitPrice: 400_00 })], discount: 20_00 });
+
+  expect(mapAmountsByLabel(content)).toMatchObject({
+    Subtotal: 400_00,
+    'Other amount': 120_00,
+    Discount: -20_00,
+    Total: 500_00,
+  });
+});
+
 test('a numbered bill stays a bill in a shop of another type', () => {
   expect(buildContent('retail', { billNumber: 'A-0007' }).title).toBe('Bill A-0007');
 });

@@ -34,8 +34,9 @@ export interface DocumentContent {
 function listTotalRows({ subtotal, discount, adjustment, total }: SaleDocument): AmountRow[] {
   return compact([
     (discount > 0 || adjustment !== 0) && { label: t('subtotal'), amount: subtotal },
+    adjustment > 0 && { label: t('items.plainAmount'), amount: adjustment },
     discount > 0 && { label: t('discount'), amount: -discount },
-    adjustment !== 0 && { label: t('document.adjustment'), amount: adjustment },
+    adjustment < 0 && { label: t('document.adjustment'), amount: adjustment },
     { label: t('total'), amount: total, isTotal: true },
   ]);
 }

@@ -6,7 +6,7 @@ import { CategoryChips } from '@/components/transactions/category-chips';
 import { Keypad } from '@/components/ui/keypad';
 import { KeypadDisplay } from '@/components/ui/keypad-display';
 import { Column } from '@/components/ui/layout';
-import { formatExpression } from '@/domain/keypad-expression';
+import { formatExpression, type KeypadKey } from '@/domain/keypad-expression';
 import { formatAmountInput } from '@/domain/money';
 import { computeSubtotal, computeTotal } from '@/domain/sale-draft';
 import { useShop } from '@/hooks/use-shop';
@@ -29,6 +29,15 @@ export function KeypadEntry({ form }: SaleFormProps): ReactNode {
   const { settings, terms } = useShop();
   const { draft, updateDraft } = form;
   const calculation = buildCalculation(form);
+
+  function applyKeyPress(expression: string, key: KeypadKey): void {
+    const lastLine = draft.lines.at(-1);
+    // Without a number before it, "×" asks for the quantity of the last item.
+    if (key === '×' && lastLine && !/[\d.×]$/.test(form.expression))
+      form.openSheet({ name: 'line', line: lastLine });
+    else updateDraft({ expression });
+  }
+
   return (
     <SalePage
       form={form}
@@ -37,9 +46,7 @@ export function KeypadEntry({ form }: SaleFormProps): ReactNode {
         label: t('customer.choose', terms),
         onPress: () => form.openSheet({ name: 'customer' }),
       }}
-      controls={
-        <Keypad expression={form.expression} onChange={(expression) => updateDraft({ expression })} />
-      }
+      controls={<Keypad expression={form.expression} onChange={applyKeyPress} />}
     >
       <Column gap="xs" style={styles.content}>
         <KeypadDisplay

@@ -16,7 +16,7 @@ export function PriceListEntry({ form }: SaleFormProps): ReactNode {
   const linesButton = (
     <Chip
       icon="list"
-      isSelected={itemCount > 0}
+      isSelected
       label={t('items.count', { count: itemCount })}
       onPress={() => form.openSheet({ name: 'lines' })}
     />
@@ -29,7 +29,7 @@ export function PriceListEntry({ form }: SaleFormProps): ReactNode {
         label: t('catalog:search'),
         onPress: () => form.openSheet({ name: 'catalog' }),
       }}
-      controls={<CheckoutControls form={form} leading={linesButton} />}
+      controls={<CheckoutControls form={form} leading={itemCount > 0 ? linesButton : undefined} />}
     >
       <CustomerCard form={form} />
       <WorkerChips form={form} />

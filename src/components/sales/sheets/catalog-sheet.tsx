@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogRow } from '@/components/catalog/catalog-row';
 import { useCatalog } from '@/components/catalog/use-catalog';
+import { Icon } from '@/components/ui/icon';
 import { ItemRow } from '@/components/ui/item-row';
-import { ContentColumn } from '@/components/ui/layout';
+import { ContentColumn, Divider } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -37,7 +38,7 @@ export function CatalogSheet({ form }: SaleFormProps): ReactNode {
         <SearchField placeholder={t('catalog:search')} value={search} onChangeText={setSearch} />
       </ContentColumn>
       <ItemRow
-        icon="add"
+        trailing={<Icon name="add-circle" size={28} color="accent" />}
         titleColor="accent"
         title={name === '' ? t('items.addCustom') : t('items.addNamed', { name })}
         caption={t('items.customHint')}
@@ -47,15 +48,12 @@ export function CatalogSheet({ form }: SaleFormProps): ReactNode {
       />
       <QueryView query={query}>
         {(items) =>
-          items
-            .slice(0, MAX_ROW_COUNT)
-            .map((item) => (
-              <CatalogRow
-                key={item.id}
-                item={item}
-                onPress={() => editLine(getItemLine(form.draft.lines, item))}
-              />
-            ))
+          items.slice(0, MAX_ROW_COUNT).map((item) => (
+            <Fragment key={item.id}>
+              <Divider />
+              <CatalogRow item={item} onPress={() => editLine(getItemLine(form.draft.lines, item))} />
+            </Fragment>
+          ))
         }
       </QueryView>
       {hiddenCount > 0 && (

@@ -13,9 +13,10 @@ import { AccountCard } from '../account-card';
 import { DueDateField } from '../due-date-field';
 import { LineRows } from '../line-rows';
 import type { SaleFormProps, SaleSheet } from '../use-sale-form';
+import { DiscountSheet, PlainAmountSheet } from './amount-sheets';
 import { CatalogSheet } from './catalog-sheet';
+import { ChangeSheet } from './change-sheet';
 import { DetailsSheet } from './details-sheet';
-import { ChangeSheet, DiscountSheet, PlainAmountSheet } from './keypad-sheets';
 import { LineSheet } from './line-sheet';
 import { PaymentSheet } from './payment-sheet';
 

@@ -6,7 +6,7 @@ import { type RankedBar, RankedBars } from '@/components/charts/ranked-bars';
 import { Card, Section } from '@/components/ui/card';
 import { QueryView } from '@/components/ui/query-view';
 import type { ReadContext } from '@/db/context';
-import { listTopBuyers, listTopItems } from '@/db/repositories/sale-rankings';
+import { type BuyerTotal, listTopBuyers, listTopItems } from '@/db/repositories/sale-rankings';
 import { addToDate, type DateRange } from '@/domain/dates';
 import { formatQuantity } from '@/domain/line-items';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -17,7 +17,7 @@ interface RankingWidgetProps<Total> {
   /** The length of the range that ends today. */
   dayCount: number;
   listTotals: (context: ReadContext, range: DateRange) => Total[];
-  buildBar: (total: Total) => RankedBar;
+  buildBar: (total: Total, totals: Total[]) => RankedBar;
 }
 
 function RankingWidget<Total>({
@@ -34,7 +34,9 @@ function RankingWidget<Total>({
   return (
     <Section title={t(`widgets.${name}`, { ...terms, dayCount })}>
       <Card>
-        <QueryView query={query}>{(totals) => <RankedBars bars={totals.map(buildBar)} />}</QueryView>
+        <QueryView query={query}>
+          {(totals) => <RankedBars bars={totals.map((total) => buildBar(total, totals))} />}
+        </QueryView>
       </Card>
     </Section>
   );
@@ -62,20 +64,17 @@ export function TopItemsWidget(): ReactNode {
   );
 }
 
+/** The note distinguishes buyers who share a name. */
+function buildBuyerBar({ subject, name, note, amount }: BuyerTotal, totals: BuyerTotal[]): RankedBar {
+  const isNameShared = totals.some((total) => total.name === name && total.subject !== subject);
+  return {
+    id: subject,
+    label: isNameShared && note ? `${name}, ${note}` : name,
+    amount,
+    onPress: () => router.push(`/customers/${subject}`),
+  };
+}
+
 export function TopBuyersWidget(): ReactNode {
-  const { t } = useTranslation('sales');
-  return (
-    <RankingWidget
-      name="topBuyers"
-      dayCount={30}
-      listTotals={listTopBuyers}
-      buildBar={({ subject, name, saleCount, amount }) => ({
-        id: subject,
-        label: name,
-        detail: t('widgets.billCount', { count: saleCount }),
-        amount,
-        onPress: () => router.push(`/customers/${subject}`),
-      })}
-    />
-  );
+  return <RankingWidget name="topBuyers" dayCount={30} listTotals={listTopBuyers} buildBar={buildBuyerBar} />;
 }

@@ -1,19 +1,16 @@
-/** The sheets in which one amount is typed on the keypad. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useKeypadAmount } from '@/components/forms/use-keypad-amount';
 import { Button } from '@/components/ui/button';
-import { Chip, ChipScroller } from '@/components/ui/chip';
-import { FigureTile } from '@/components/ui/figure-tile';
+import { Chip } from '@/components/ui/chip';
 import { Keypad } from '@/components/ui/keypad';
 import { KeypadDisplay } from '@/components/ui/keypad-display';
 import { Column, Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { formatAmount, formatAmountInput } from '@/domain/money';
-import { computeSubtotal, sumByMethod } from '@/domain/sale-draft';
-import { computePercentDiscount, suggestTenderedAmounts } from '@/domain/sale-suggestions';
-import { useShop } from '@/hooks/use-shop';
+import { computeSubtotal } from '@/domain/sale-draft';
+import { computePercentDiscount } from '@/domain/sale-suggestions';
 
 import type { SaleFormProps } from '../use-sale-form';
 
@@ -62,46 +59,6 @@ export function DiscountSheet({ form }: SaleFormProps): ReactNode {
         <Keypad expression={expression} onChange={setExpression} />
       </Column>
       <Button size="large" label={t('common:actions.done')} disabled={isTooLarge} onPress={applyDiscount} />
-    </Sheet>
-  );
-}
-
-export function ChangeSheet({ form }: SaleFormProps): ReactNode {
-  const { t } = useTranslation('sales');
-  const { terms } = useShop();
-  const { amount: tenderedAmount, expression, setExpression } = useKeypadAmount();
-  const cashDue = sumByMethod(form.payments, 'cash');
-  const changeDue = tenderedAmount === 0 ? 0 : tenderedAmount - cashDue;
-  return (
-    <Sheet title={t('change.title')} onClose={form.closeSheet}>
-      <Column gap="xs">
-        <KeypadDisplay amount={tenderedAmount} expression={expression} />
-        <Row gap="sm">
-          <FigureTile label={t('change.due')} amount={cashDue} />
-          <FigureTile
-            label={t(changeDue < 0 ? 'change.shortfall' : 'change.change')}
-            amount={Math.abs(changeDue)}
-            color={changeDue < 0 ? 'negative' : 'positive'}
-          />
-        </Row>
-        <ChipScroller>
-          {suggestTenderedAmounts(cashDue).map((amount) => (
-            <Chip
-              key={amount}
-              label={formatAmount(amount)}
-              isSelected={amount === tenderedAmount}
-              onPress={() => setExpression(formatAmountInput(amount))}
-            />
-          ))}
-        </ChipScroller>
-        <Keypad expression={expression} onChange={setExpression} />
-      </Column>
-      <Button
-        size="large"
-        label={t('save', terms)}
-        disabled={changeDue < 0}
-        onPress={() => form.submitSale(changeDue)}
-      />
     </Sheet>
   );
 }
