@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
+import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { LocalFile, SharingService } from '@/platform/services';
@@ -20,6 +21,17 @@ async function showContent(title: string, content: ReactNode): Promise<void> {
   await showSystemDialog(title, () => content);
 }
 
+/** The browser's capture draws proportional digits at the positions of tabular ones, which leaves gaps. */
+async function captureWithProportionalDigits(view: RefObject<View | null>): Promise<string> {
+  const style = document.head.appendChild(document.createElement('style'));
+  style.textContent = '* { font-variant-numeric: normal !important; }';
+  try {
+    return await captureRef(view, { format: 'png', result: 'data-uri' });
+  } finally {
+    style.remove();
+  }
+}
+
 export const browserSharingService: SharingService = {
   shareText: (text) => showContent('Share sheet', <pre>{text}</pre>),
   shareFile: async (file) =>
@@ -39,7 +51,7 @@ export const browserSharingService: SharingService = {
   // A page cannot print to a file by itself, so the preview shares the HTML that a phone would print.
   renderPdf: async (html, name) => createBlobFile([html], `${name}.html`, 'text/html;charset=utf-8'),
   captureView: async (view, name) => ({
-    uri: await captureRef(view, { format: 'png', result: 'data-uri' }),
+    uri: await captureWithProportionalDigits(view),
     name,
     mimeType: 'image/png',
   }),
