@@ -17,8 +17,7 @@ test.use({
       phone: '+97517604182',
       address: 'Chang Lam, Thimphu',
       paymentInstructions: 'Bank of Bhutan 200 114 821\nKarma Dorji',
-      // Any square image shows the layout of a QR code.
-      paymentQrImage: `data:image/png;base64,${readFileSync('assets/images/adaptive-icon.png', 'base64')}`,
+      paymentQrImage: `data:image/png;base64,${readFileSync('e2e/screens/payment-qr.png', 'base64')}`,
     },
   },
 });

@@ -15,6 +15,8 @@ export type StatementScope = 'recent' | 'all' | DateRange;
 export interface StatementLine extends Pick<Transaction, 'id' | 'kind' | 'method' | 'billNumber'> {
   date: LocalDate;
   itemNames: string[];
+  /** The rest of the sale was paid at the counter. */
+  isSplitPayment: boolean;
   /** Null when the entry has no due date of its own, or is paid. */
   dueDate: LocalDate | null;
   balanceChange: number;
@@ -25,7 +27,7 @@ export interface StatementLine extends Pick<Transaction, 'id' | 'kind' | 'method
 /** The model behind the image, the text and the PDF. `broughtForward` plus every line is `closingBalance`. */
 export interface Statement {
   customer: Pick<Customer, 'name' | 'phoneE164'>;
-  /** Null unless the scope is a date range. */
+  /** Null for the scope `recent`, and for `all` without entries. */
   startDate: LocalDate | null;
   endDate: LocalDate;
   broughtForward: number;

@@ -11,7 +11,9 @@ import { useTheme } from '@/hooks/use-theme';
 
 export function AgeingWidget(): ReactNode {
   const { t } = useTranslation('customers');
-  const { colors } = useTheme();
+  const { colors, chartColors } = useTheme();
+  // The light theme's warning colour is too close to its negative colour for adjacent segments.
+  const [, amber = colors.warning] = chartColors;
   const { data: ageing } = useLocalQuery(['ageing'], getAgeing);
   if (ageing === undefined || sum(Object.values(ageing)) === 0) return null;
   return (
@@ -23,7 +25,7 @@ export function AgeingWidget(): ReactNode {
         <StackedBar
           segments={[
             { label: t('ageing.notDue'), amount: ageing.notDue, color: colors.accent },
-            { label: t('ageing.upTo30Days'), amount: ageing.upTo30Days, color: colors.warning },
+            { label: t('ageing.upTo30Days'), amount: ageing.upTo30Days, color: amber },
             { label: t('ageing.upTo60Days'), amount: ageing.upTo60Days, color: colors.negative },
             { label: t('ageing.over60Days'), amount: ageing.over60Days, color: colors.text },
           ]}

@@ -34,10 +34,12 @@ function CustomerList({ onClear, ...customerQuery }: CustomerQuery & { onClear: 
   const query = useLocalPages(['customers', customerQuery], (context, cursor: PageCursor | null) =>
     listCustomerAccounts(context, customerQuery, cursor),
   );
+  const isUnfiltered = search === '' && filter === 'all';
+  const hasNoCustomers = isUnfiltered && !query.isPlaceholderData && query.data?.length === 0;
   // The total is hidden during a search, which leaves room for the results above the keyboard.
   const header = (
     <>
-      {search === '' && <OutstandingCard />}
+      {search === '' && !hasNoCustomers && <OutstandingCard />}
       <ChipGroup
         label={t('list.filter')}
         options={CUSTOMER_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
@@ -46,12 +48,11 @@ function CustomerList({ onClear, ...customerQuery }: CustomerQuery & { onClear: 
       />
     </>
   );
-  const empty =
-    search === '' && filter === 'all' ? (
-      <EmptyState icon="people" title={t('list.emptyTitle', terms)} message={t('list.emptyMessage')} />
-    ) : (
-      <NoResults onClear={onClear} />
-    );
+  const empty = isUnfiltered ? (
+    <EmptyState icon="people" title={t('list.emptyTitle', terms)} message={t('list.emptyMessage')} />
+  ) : (
+    <NoResults onClear={onClear} />
+  );
   return (
     <PagedList
       query={query}

@@ -6,6 +6,7 @@ import { BALANCE_TONES, getBalanceState } from '@/components/customers/customer-
 import { LimitBar } from '@/components/customers/limit-bar';
 import { CountingAmount } from '@/components/ui/amount-text';
 import { Card } from '@/components/ui/card';
+import { LONG_AMOUNT } from '@/components/ui/figure-tile';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -51,7 +52,11 @@ export function BalanceCard({
           <Text variant="label" color="secondary">
             {t(`ledger.balance.${state}`)}
           </Text>
-          <CountingAmount amount={Math.abs(account.balance)} variant="title" color={BALANCE_TONES[state]} />
+          <CountingAmount
+            amount={Math.abs(account.balance)}
+            variant={Math.abs(account.balance) < LONG_AMOUNT ? 'title' : 'headline'}
+            color={BALANCE_TONES[state]}
+          />
         </Column>
         {action}
       </Row>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LONG_AMOUNT } from '@/components/ui/figure-tile';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
@@ -45,7 +46,7 @@ export function LedgerColumns({ balanceChange, isVoided, status, children }: Led
     <>
       <Text
         accessibilityLabel={`${t(isIncrease ? 'ledger.gave' : 'ledger.got')} ${formatAmount(Math.abs(balanceChange))}`}
-        variant="strong"
+        variant={Math.abs(balanceChange) < LONG_AMOUNT ? 'strong' : 'caption'}
         color={isVoided ? 'muted' : color}
         style={[styles.amount, isVoided && styles.voidedAmount]}
       >

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { describeCustomer } from '@/components/customers/customer-labels';
 import { CustomerRoute } from '@/components/customers/customer-route';
-import { ShareButton } from '@/components/documents/share-button';
 import { useDocumentSharing } from '@/components/documents/use-document-sharing';
 import { Button, type IconButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ContentColumn, Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { PagedList } from '@/components/ui/paged-list';
+import { TileButton } from '@/components/ui/tile-button';
 import type { CustomerAccount } from '@/db/repositories/customer-accounts';
 import { type LedgerCursor, listLedgerRows } from '@/db/repositories/ledger';
 import { useLocalPages } from '@/hooks/use-local-query';
@@ -63,7 +63,7 @@ function Ledger({ account }: { account: CustomerAccount }): ReactNode {
     { icon: 'ellipsis-vertical', label: t('common:actions.more'), onPress: () => setIsMenuOpen(true) },
   ]);
   const updateButton = (
-    <ShareButton
+    <TileButton
       icon="paper-plane"
       label={t('sendUpdate')}
       onPress={() => router.push(`/customers/${id}/statement?share=image`)}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShareButton } from '@/components/documents/share-button';
 import { useDocumentSharing } from '@/components/documents/use-document-sharing';
 import { RowGroup } from '@/components/ui/item-row';
 import { Column, Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { TileButton } from '@/components/ui/tile-button';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { recordReminderSent, type Reminder } from '@/db/repositories/reminders';
 import { buildSmsUrl, buildWhatsAppUrl } from '@/domain/message-links';
@@ -47,13 +47,13 @@ export function ReminderSheet({ reminder, onNext, onClose }: ReminderSheetProps)
       <Row justify="space-around">
         {phoneE164 !== null && (
           <>
-            <ShareButton
+            <TileButton
               icon="logo-whatsapp"
               tone="positive"
               label={t('statements:share.whatsApp')}
               onPress={() => recordShare(openLink(buildWhatsAppUrl(phoneE164, message)))}
             />
-            <ShareButton
+            <TileButton
               icon="chatbubble"
               tone="positive"
               label={t('statements:share.sms')}
@@ -61,12 +61,12 @@ export function ReminderSheet({ reminder, onNext, onClose }: ReminderSheetProps)
             />
           </>
         )}
-        <ShareButton
+        <TileButton
           icon="share-social"
           label={t('statements:share.label')}
           onPress={() => recordShare(shareText(message))}
         />
-        <ShareButton icon="play-skip-forward" tone="neutral" label={t('reminders.skip')} onPress={onNext} />
+        <TileButton icon="play-skip-forward" tone="neutral" label={t('reminders.skip')} onPress={onNext} />
       </Row>
     </Sheet>
   );

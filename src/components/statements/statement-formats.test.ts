@@ -5,6 +5,7 @@ import { createTestDevice } from '@dev/testing/test-device';
 import { seedLedger } from '@dev/testing/test-ledger';
 import { DEVICE_LINK } from '@dev/testing/test-shop';
 
+import { describeLine } from './statement-labels';
 import { renderStatementPage } from './statement-page';
 import { formatStatementSms, formatStatementText } from './statement-text';
 
@@ -24,7 +25,7 @@ let statement: Statement;
 beforeAll(async () => {
   const device = await createTestDevice();
   const { id } = seedLedger(device, { name: 'Tashi <b>& Sons', openingBalance: 600_00 }, [
-    { amount: 300_00, date: '2027-01-05', billNumber: 'A-7', items: [buildLineItem({ name: 'Rice <b>' })] },
+    { amount: 300_00, date: '2027-01-05', items: [buildLineItem({ name: 'Rice <b>' })] },
     { amount: 400_00, kind: 'repayment' },
   ]);
   statement = device.owner.read(getCustomerStatement, id, 'recent');
@@ -35,7 +36,7 @@ test('the text has the entries, the balance, how to pay and the shop', () => {
 9 Jan 2027
 
 Brought forward: Nu 600.00
-5 Jan  +Nu 300.00  Bill A-7: Rice <b>
+5 Jan  +Nu 300.00  Rice <b>
 9 Jan  −Nu 400.00  Cash payment
 
 Balance due: Nu 500.00
@@ -44,6 +45,22 @@ Nu 200.00 overdue
 How to pay: Account <b>4821
 
 Dema <b>& Co, 17 60 41 82`);
+});
+
+test.each([
+  { entry: { billNumber: 'A-7', items: [buildLineItem()] }, expectedLabel: 'Bill A-7' },
+  { entry: { billNumber: 'A-7', groupId: 'sale' }, expectedLabel: 'Bill A-7 (part on credit)' },
+  {
+    entry: { items: ['Rice', 'Salt', 'Tea'].map((name) => buildLineItem({ name })) },
+    expectedLabel: 'Rice, Salt + 1 more',
+  },
+  { entry: { kind: 'write_off' as const }, expectedLabel: 'Written off' },
+  { entry: {}, expectedLabel: 'Purchase on credit' },
+])('a line is labelled "$expectedLabel"', async ({ entry, expectedLabel }) => {
+  const device = await createTestDevice();
+  const { lines } = device.owner.read(getCustomerStatement, seedLedger(device, {}, [entry]).id, 'recent');
+
+  expect(lines.map(describeLine)).toEqual([expectedLabel]);
 });
 
 test('the SMS omits the entries', () => {

@@ -1,13 +1,11 @@
 /** The wording that the image, the text and the PDF share. */
-import { compact } from 'es-toolkit';
-
 import { getBalanceState } from '@/components/customers/customer-labels';
 import { formatDate } from '@/domain/dates';
 import { formatAmount } from '@/domain/money';
 import type { Statement, StatementLine } from '@/domain/statement';
 import { i18n } from '@/locales';
 
-const ITEM_NAME_LIMIT = 3;
+const ITEM_NAME_LIMIT = 2;
 
 export function describePeriod({ startDate, endDate }: Statement): string {
   const end = formatDate(endDate);
@@ -38,10 +36,11 @@ function describeItemNames(itemNames: string[]): string {
   return count > 0 ? i18n.t('entry.moreItems', { name, count }) : name;
 }
 
-export function describeLine({ kind, method, billNumber, itemNames }: StatementLine): string {
+export function describeLine({ kind, method, billNumber, itemNames, isSplitPayment }: StatementLine): string {
   if (kind === 'write_off') return i18n.t('statements:line.writeOff');
   if (kind === 'repayment')
     return i18n.t('customers:ledger.repayment', { method: i18n.t(`methods.${method}`) });
   const bill = billNumber && i18n.t('statements:line.bill', { number: billNumber });
-  return compact([bill, describeItemNames(itemNames)]).join(': ') || i18n.t('statements:line.purchase');
+  const name = bill || describeItemNames(itemNames) || i18n.t('statements:line.purchase');
+  return isSplitPayment ? i18n.t('statements:line.creditPart', { name }) : name;
 }

@@ -15,6 +15,7 @@ import { MAX_MESSAGE_LINE_COUNT, type StatementScope, truncateStatement } from '
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
+import { MissingShopDetails } from './missing-shop-details';
 import { ScopeChips } from './scope-chips';
 import { StatementBody } from './statement-body';
 import { describePeriod } from './statement-labels';
@@ -62,6 +63,7 @@ function CustomerStatement({ customer }: { customer: Customer }): ReactNode {
           )}
         </QueryView>
       </Column>
+      {isOwner && <MissingShopDetails />}
     </Page>
   );
 }

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShareButton } from '@/components/documents/share-button';
 import type { DocumentSharing } from '@/components/documents/use-document-sharing';
 import { Row } from '@/components/ui/layout';
+import { TileButton } from '@/components/ui/tile-button';
 import { recordUpdateSent } from '@/db/repositories/reminders';
 import { buildSmsUrl, buildWhatsAppUrl } from '@/domain/message-links';
 import { type Statement, truncateStatement } from '@/domain/statement';
@@ -52,21 +52,21 @@ export function StatementShareBar({
 
   return (
     <Row role="toolbar" aria-label={t('share.label')} justify="space-around">
-      <ShareButton icon="image" label={t('share.image')} disabled={disabled} onPress={shareImage} />
-      <ShareButton
+      <TileButton icon="image" label={t('share.image')} disabled={disabled} onPress={shareImage} />
+      <TileButton
         icon="document-text"
         label={t('share.pdf')}
         disabled={disabled}
         onPress={() => recordShare(sharing.sharePdf(fileTitle, renderStatementPage(shop, statement)))}
       />
-      <ShareButton
+      <TileButton
         icon="text"
         label={t('share.text')}
         disabled={disabled}
         onPress={() => recordShare(sharing.shareText(text))}
       />
       {phoneE164 === null ? (
-        <ShareButton
+        <TileButton
           icon="call"
           tone="neutral"
           label={t('share.addPhone')}
@@ -74,14 +74,14 @@ export function StatementShareBar({
         />
       ) : (
         <>
-          <ShareButton
+          <TileButton
             icon="logo-whatsapp"
             tone="positive"
             label={t('share.whatsApp')}
             disabled={disabled}
             onPress={() => recordShare(sharing.openLink(buildWhatsAppUrl(phoneE164, text)))}
           />
-          <ShareButton
+          <TileButton
             icon="chatbubble"
             tone="positive"
             label={t('share.sms')}

@@ -11,7 +11,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 /** From Nu 1,000,000.00, an amount needs smaller type to fit half of a 360 dp card. */
-const LONG_AMOUNT = 1_000_000_00;
+export const LONG_AMOUNT = 1_000_000_00;
 
 interface FigureTileProps {
   label: string;

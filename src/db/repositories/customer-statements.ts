@@ -46,6 +46,7 @@ function toStatementLine(entry: LedgerEntry): StatementLine {
     ...pick(entry, ['id', 'kind', 'method', 'billNumber', 'balance']),
     date: toLocalDate(entry.occurredAt),
     itemNames: entry.items.map((item) => item.name),
+    isSplitPayment: entry.groupId !== null,
     dueDate: entry.billStatus?.state === 'paid' ? null : entry.dueDate,
     balanceChange: getBalanceEffect(entry),
   };
@@ -74,13 +75,14 @@ export function getCustomerStatement(
     entries,
     closingBalance,
   );
+  const lines = ledgerEntries.map(toStatementLine).reverse();
   return {
     customer: pick(customer, ['name', 'phoneE164']),
-    startDate: range?.startDate ?? null,
+    startDate: (scope === 'all' ? lines[0]?.date : range?.startDate) ?? null,
     endDate: isCurrent ? today : range.endDate,
     broughtForward: initialBalance,
     omittedLineCount: 0,
-    lines: ledgerEntries.map(toStatementLine).reverse(),
+    lines,
     closingBalance,
     overdueAmount: isCurrent ? getOverdueAmount(context, customerId) : 0,
   };

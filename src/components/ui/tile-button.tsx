@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconTile } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { type IconName, SPACING, type Tone, TOUCH_TARGET } from '@/constants/theme';
 
-interface ShareButtonProps {
+import { IconTile } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface TileButtonProps {
   icon: IconName;
   label: string;
   tone?: Tone;
@@ -15,13 +16,7 @@ interface ShareButtonProps {
 }
 
 /** An icon tile above its label, as in the system's share sheet. */
-export function ShareButton({
-  icon,
-  label,
-  tone = 'accent',
-  disabled,
-  onPress,
-}: ShareButtonProps): ReactNode {
+export function TileButton({ icon, label, tone = 'accent', disabled, onPress }: TileButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
       <IconTile name={icon} tone={tone} size={40} />
