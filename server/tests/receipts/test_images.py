@@ -71,3 +71,11 @@ def test_image_over_50_megapixels_is_refused(device, receipt):
     data = build_image("PNG", size=(8000, 6251), mode="1")
 
     assert get_error(device.upload_image(receipt, data)) == (413, "image_too_large")
+
+
+def test_image_list_has_only_the_uploaded_images_of_the_business(device, other_shop, receipt):
+    device.push_records("receipt", build_receipt())
+    device.upload_image(receipt, build_image())
+
+    assert device.get("/receipts/images").json == {"imageIds": [receipt["imageId"]]}
+    assert other_shop.device.get("/receipts/images").json == {"imageIds": []}

@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.factories import build_cash_movement, build_transaction, edit_record, void_record
+from tests.support.factories import (
+    build_cash_movement,
+    build_payable,
+    build_transaction,
+    edit_record,
+    void_record,
+)
 from tsideb.clock import DAY_MS
 
 NOW = 1_799_481_600_000
@@ -46,6 +52,17 @@ def test_void_wins_over_a_later_edit(shop, order, entity, build_record):
 
     [stored] = shop.device.pull_records(entity)
     assert (stored["voided"], stored["note"]) == (True, None)
+
+
+@parametrize_arrival_order
+def test_cancellation_of_a_payable_wins_over_a_later_edit(shop, order):
+    original = build_payable(updatedAt=NOW - 3000)
+    cancellation = edit_record(original, updatedAt=NOW - 2000, cancelled=True, cancelReason="Returned")
+    later_edit = edit_record(original, updatedAt=NOW - 1000, amount=1)
+
+    push_from_separate_devices(shop, "payable", order([cancellation, later_edit]))
+
+    assert shop.device.pull_records("payable")[0]["cancelled"] is True
 
 
 def test_voided_record_cannot_be_edited(device):

@@ -110,6 +110,29 @@ def test_staff_edit_only_permitted_fields(device, push_as_staff, entity, record,
     assert push_as_staff(entity, edit_record(record, **fields)) == expected
 
 
+@pytest.mark.parametrize(
+    ("entity", "record", "owner_fields", "staff_fields"),
+    [
+        ("customer", build_customer(), {"creditLimit": 500}, {"phoneE164": "+97517123456"}),
+        ("receipt", build_receipt(), {"duplicateClearedBy": generate_id()}, {"extractedSender": "Dawa"}),
+    ],
+)
+def test_offline_staff_edit_keeps_the_owners_concurrent_change(
+    device, push_as_staff, entity, record, owner_fields, staff_fields
+):
+    device.push_records(entity, record | owner_fields)
+    staff_edit = edit_record(record, **staff_fields)
+
+    assert push_as_staff(entity, staff_edit) == "applied"
+    assert device.pull_records(entity) == [staff_edit | owner_fields]
+
+
+def test_owner_uploads_a_sale_of_a_member_and_device_that_a_backup_lacks(device):
+    sale = build_transaction(createdBy=generate_id(), deviceId=generate_id())
+
+    assert device.push_records("transaction", sale) == ["applied"]
+
+
 def test_staff_create_their_own_audit_entries(push_as_staff, staff_id):
     assert push_as_staff("auditEntry", build_audit_entry(actorId=staff_id)) == "applied"
 

@@ -3,6 +3,7 @@
 from io import BytesIO
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from tsideb.auth.tokens import DeviceClaims
@@ -34,6 +35,10 @@ def store_image(device: DeviceClaims, receipt_id: UUID, image_id: UUID, data: by
     if is_new or not get_image_storage().has_file(image.path):
         get_image_storage().write_file(image.path, jpeg)
     db.session.commit()
+
+
+def list_image_ids(business_id: UUID) -> list[UUID]:
+    return list(db.session.scalars(select(ReceiptImage.id).filter_by(business_id=business_id)))
 
 
 def get_image(business_id: UUID, receipt_id: UUID, image_id: UUID) -> ReceiptImage:

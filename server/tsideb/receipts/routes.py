@@ -9,7 +9,7 @@ from tsideb.errors import ApiError, ErrorCode
 from tsideb.extraction.image_loading import MAX_BYTE_COUNT
 from tsideb.extraction.schemas import Extraction
 from tsideb.receipts import extraction_jobs, images
-from tsideb.receipts.schemas import ImageQuery, ImageUpload, ReceiptPath
+from tsideb.receipts.schemas import ImageList, ImageQuery, ImageUpload, ReceiptPath
 from tsideb.routing import MULTIPART_OVERHEAD_BYTES, FeatureBlueprint
 
 JPEG_RESPONSE: dict[str, object] = {
@@ -35,6 +35,12 @@ def download_receipt_image(path: ReceiptPath, query: ImageQuery) -> Response:
     """Return a receipt's photo."""
     image = images.get_image(get_business_id(), path.receipt_id, query.image_id)
     return Response(images.read_image(image), mimetype="image/jpeg")
+
+
+@blueprint.add_operation("GET", "/receipts/images", Access.DEVICE, ImageList)
+def list_receipt_images() -> ImageList:
+    """List the uploaded photos, so that a device can upload those that a restored backup lacks."""
+    return ImageList(image_ids=images.list_image_ids(get_business_id()))
 
 
 @blueprint.add_operation("POST", "/receipts/<receiptId>/extract", Access.DEVICE, Extraction)

@@ -17,3 +17,7 @@ class ImageQuery(ParameterModel):
 
 class ImageUpload(ParameterModel):
     image: FileStorage
+
+
+class ImageList(ApiModel):
+    image_ids: list[UUID]

@@ -16,6 +16,7 @@ from tsideb.sync.working_set import RecordKey, WorkingSet
 
 EDITABLE_BUSINESS_FIELDS = {"name", "type", "opening_cash"}
 STAFF_CUSTOMER_FIELDS = {"name", "phone_e164", "note"}
+OWNER_RECEIPT_FIELDS = {"duplicate_cleared_by"}
 STAFF_TRANSACTION_KINDS = {"sale", "credit_sale", "repayment", "expense"}
 STAFF_REVIEW_KINDS = {"credit_limit_exceeded", "receipt_field_override", "mistake_report"}
 
@@ -29,6 +30,25 @@ def is_push_allowed(
     if stored is None:
         return _can_staff_create(actor.id, pushed, working_set)
     return _can_staff_edit(stored, pushed)
+
+
+def keep_owner_fields(stored: Record, pushed: Record) -> Record:
+    """Return a staff edit with the stored values of the fields that only owners may change.
+
+    An offline device pushes the whole record, with values that an owner may have changed meanwhile.
+    An edit of nothing but such fields is returned unchanged, and is then forbidden.
+    """
+    changed_fields = _list_changed_fields(stored, pushed)
+    match stored, pushed:
+        case CustomerRecord(), CustomerRecord():
+            owner_fields = changed_fields - STAFF_CUSTOMER_FIELDS
+        case ReceiptRecord(image_id=stored_id), ReceiptRecord(image_id=pushed_id) if stored_id == pushed_id:
+            owner_fields = changed_fields & OWNER_RECEIPT_FIELDS
+        case _:
+            return pushed
+    if owner_fields == changed_fields:
+        return pushed
+    return pushed.model_copy(update={name: getattr(stored, name) for name in owner_fields})
 
 
 def _is_allowed_for_owner(stored: Record | None, pushed: Record) -> bool:
@@ -65,7 +85,7 @@ def _can_staff_edit(stored: Record, pushed: Record) -> bool:
         case CustomerRecord():
             return _list_changed_fields(stored, pushed) <= STAFF_CUSTOMER_FIELDS
         case ReceiptRecord():
-            return "duplicate_cleared_by" not in _list_changed_fields(stored, pushed)
+            return OWNER_RECEIPT_FIELDS.isdisjoint(_list_changed_fields(stored, pushed))
     return False
 
 
