@@ -2,7 +2,7 @@ import { type Client, createClient } from './generated/client';
 
 export type ApiClient = Client;
 
-const REQUEST_TIMEOUT_MS = 30_000;
+export const REQUEST_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** For a request that a person waits on: an unreachable server is reported after this long. */

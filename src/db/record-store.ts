@@ -11,7 +11,7 @@ import * as schema from './schema';
 
 type RecordTable = SQLiteTable & { id: SQLiteColumn };
 
-const TABLES: Record<Entity, RecordTable> = {
+export const RECORD_TABLES: Record<Entity, RecordTable> = {
   business: schema.businesses,
   settings: schema.settings,
   staffMember: schema.staffMembers,
@@ -39,7 +39,7 @@ export function findRecord<E extends Entity>(
   entity: E,
   id: string,
 ): RecordByEntity[E] | null {
-  const table: RecordTable = TABLES[entity];
+  const table: RecordTable = RECORD_TABLES[entity];
   return toRecords<E>(database.select().from(table).where(eq(table.id, id)).all())[0] ?? null;
 }
 
@@ -48,7 +48,7 @@ export function findRecords<E extends Entity>(
   entity: E,
   ids: string[],
 ): RecordByEntity[E][] {
-  const table: RecordTable = TABLES[entity];
+  const table: RecordTable = RECORD_TABLES[entity];
   return toRecords<E>(database.select().from(table).where(isAmong(table.id, ids)).all());
 }
 
@@ -59,12 +59,12 @@ export function getRecord<E extends Entity>(database: Database, entity: E, id: s
 }
 
 export function listRecords<E extends Entity>(database: Database, entity: E): RecordByEntity[E][] {
-  const table: RecordTable = TABLES[entity];
+  const table: RecordTable = RECORD_TABLES[entity];
   return toRecords<E>(database.select().from(table).all());
 }
 
 function deleteRows<E extends Entity>(database: Database, entity: E, ids: string[]): RecordByEntity[E][] {
-  const table: RecordTable = TABLES[entity];
+  const table: RecordTable = RECORD_TABLES[entity];
   return toRecords<E>(database.delete(table).where(isAmong(table.id, ids)).returning().all());
 }
 
@@ -75,7 +75,7 @@ export function storeRecords<E extends Entity>(
   records: RecordByEntity[E][],
 ): void {
   if (records.length === 0) return;
-  const table: SQLiteTable = TABLES[entity];
+  const table: SQLiteTable = RECORD_TABLES[entity];
   const removed = deleteRows(
     database,
     entity,

@@ -1,6 +1,7 @@
 /** Signs this device in to a business and out of it. */
 import type { DeviceLink } from '@/api/generated';
-import { storeRecords } from '@/db/record-store';
+import { getRecord, storeRecords } from '@/db/record-store';
+import { getLastBillSequence } from '@/db/repositories/bill-sequence';
 import { getDeviceState, updateDeviceState } from '@/db/repositories/device-state';
 import { countUnsyncedActions } from '@/db/repositories/outbox';
 import { findShop } from '@/db/repositories/shop';
@@ -14,7 +15,7 @@ const DEVICE_TOKEN_KEY = 'device-token';
 
 export function hasUnsyncedRecords({ database }: Runtime): boolean {
   const { pendingCount, rejectedCount } = countUnsyncedActions(database);
-  return pendingCount + rejectedCount > 0;
+  return pendingCount + rejectedCount > 0 || getDeviceState(database).isResyncing;
 }
 
 function activateLink(runtime: Runtime, deviceToken: string): void {
@@ -47,30 +48,40 @@ export function storeLinkRecords(
   isRestoring: boolean,
 ): void {
   database.transaction(() => {
-    storeRecords(database, 'business', [link.business]);
-    storeRecords(database, 'settings', [link.settings]);
+    // A kept version can be newer than the server's; the first sync settles that.
+    if (findShop(database) === null) {
+      storeRecords(database, 'business', [link.business]);
+      storeRecords(database, 'settings', [link.settings]);
+    }
     storeRecords(database, 'staffMember', link.staffMembers);
     storeRecords(database, 'device', link.devices);
     updateDeviceState(database, {
       deviceId: link.deviceId,
       isRestoring,
       isRevoked: false,
-      lastBillSequence: 0,
+      lastBillSequence: getLastBillSequence(
+        database,
+        getRecord(database, 'device', link.deviceId).billSeries,
+      ),
     });
   });
   publishChanges();
 }
 
-export async function storeDeviceLink(
-  runtime: Runtime,
-  link: DeviceLink,
-  isRestoring: boolean,
-): Promise<void> {
-  const keptBusinessId = findShop(runtime.database)?.business.id;
-  if (keptBusinessId !== undefined && keptBusinessId !== link.business.id) await wipeLocalData(runtime);
-  await runtime.services.secrets.setItem(DEVICE_TOKEN_KEY, link.deviceToken);
-  storeLinkRecords(runtime, link, isRestoring);
-  activateLink(runtime, link.deviceToken);
+/** Keeps a wipe from overlapping another one, or from deleting a link that was made meanwhile. */
+async function changeLink({ linkMutex }: Runtime, change: () => Promise<void>): Promise<void> {
+  await linkMutex.acquire();
+  await change().finally(() => linkMutex.release());
+}
+
+export function storeDeviceLink(runtime: Runtime, link: DeviceLink, isRestoring: boolean): Promise<void> {
+  return changeLink(runtime, async () => {
+    const keptBusinessId = findShop(runtime.database)?.business.id;
+    if (keptBusinessId !== undefined && keptBusinessId !== link.business.id) await wipeLocalData(runtime);
+    await runtime.services.secrets.setItem(DEVICE_TOKEN_KEY, link.deviceToken);
+    storeLinkRecords(runtime, link, isRestoring);
+    activateLink(runtime, link.deviceToken);
+  });
 }
 
 /** The database goes last: until then, a wipe that was interrupted starts again at the next sync. */
@@ -81,15 +92,22 @@ async function wipeLocalData(runtime: Runtime): Promise<void> {
   await runtime.eraseDatabase();
 }
 
-/** Wipes the device, unless it has records that the server lacks: those wait, encrypted, for the next sign-in. */
-export async function unlinkDevice(runtime: Runtime, reason: SignOutReason): Promise<void> {
-  await runtime.syncEngine?.stop();
-  runtime.syncEngine = null;
-  runtime.stores.session.setState({ ...SIGNED_OUT_SESSION, signOutReason: reason });
+function shouldKeepData(runtime: Runtime, reason: SignOutReason): boolean {
+  // A server that was restored from before this device's link also lacks the records that it has synced.
+  if (reason === 'tokenInvalid') return true;
+  return reason !== 'accountDeleted' && hasUnsyncedRecords(runtime);
+}
 
-  if (reason !== 'accountDeleted' && hasUnsyncedRecords(runtime))
-    updateDeviceState(runtime.database, { deviceId: null });
-  else await wipeLocalData(runtime);
-  await runtime.services.secrets.deleteItem(DEVICE_TOKEN_KEY);
-  runtime.publishChanges();
+/** Wipes the device, unless the server may lack its records: those wait, encrypted, for the next sign-in. */
+export function unlinkDevice(runtime: Runtime, reason: SignOutReason): Promise<void> {
+  return changeLink(runtime, async () => {
+    await runtime.syncEngine?.stop();
+    runtime.syncEngine = null;
+    runtime.stores.session.setState({ ...SIGNED_OUT_SESSION, signOutReason: reason });
+
+    if (shouldKeepData(runtime, reason)) updateDeviceState(runtime.database, { deviceId: null });
+    else await wipeLocalData(runtime);
+    await runtime.services.secrets.deleteItem(DEVICE_TOKEN_KEY);
+    runtime.publishChanges();
+  });
 }

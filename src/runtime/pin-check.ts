@@ -1,19 +1,23 @@
 /** Checks a PIN with the server when it answers and locally otherwise. Both paths count towards one lockout. */
+import { compact } from 'es-toolkit';
+
+import { INTERACTIVE_TIMEOUT_MS } from '@/api/client';
 import { getErrorBody, isServerUnreachable } from '@/api/errors';
 import { verifyPin } from '@/api/generated';
 import { getPinAttempts, NO_PIN_ATTEMPTS, setPinAttempts } from '@/db/repositories/pin-attempts';
 import { MAX_PIN_ATTEMPTS, PIN_LOCKOUT_MS, type PinResult } from '@/domain/pin';
 import type { StaffMember } from '@/domain/records';
 
-import { matchPinVerifier, storePinVerifier } from './pin-verifier';
+import { deletePinVerifier, matchPinVerifier, storePinVerifier } from './pin-verifier';
 import type { Runtime } from './runtime';
 
 /** Short, because a customer is waiting and the local verifier can answer instead. */
 const PIN_REQUEST_TIMEOUT_MS = 4000;
 
 export function getLockoutRemainingMs({ database, clock }: Runtime, member: StaffMember): number {
-  const lockedUntil = Math.max(getPinAttempts(database, member).lockedUntil ?? 0, member.lockedUntil ?? 0);
-  return lockedUntil === 0 ? 0 : Math.max(0, lockedUntil - clock.readTrustedTime());
+  const serverDeadline = member.lockedUntil && { trustedTime: member.lockedUntil, uptimeMs: Infinity };
+  const deadlines = compact([getPinAttempts(database, member).lockedUntil, serverDeadline]);
+  return Math.max(0, ...deadlines.map(clock.getRemainingMs));
 }
 
 /** Converts the server's refusal of a PIN to a result, and rethrows any other `error`. */
@@ -30,14 +34,14 @@ async function checkPinOnServer(
   runtime: Runtime,
   member: StaffMember,
   pin: string,
-  timeout?: number,
+  timeout: number,
 ): Promise<PinResult> {
   const { stores } = runtime;
   try {
     const { data } = await verifyPin({
       client: runtime.getClient('device'),
       body: { memberId: member.id, pin },
-      ...(timeout && { timeout }),
+      timeout,
     });
     await storePinVerifier(
       runtime,
@@ -53,22 +57,27 @@ async function checkPinOnServer(
   }
 }
 
+function toLocalPinResult(isLocalMatch: boolean | null): PinResult {
+  if (isLocalMatch === null) return { outcome: 'needs_connection' };
+  return isLocalMatch ? { outcome: 'accepted' } : { outcome: 'wrong', remainingAttempts: MAX_PIN_ATTEMPTS };
+}
+
 async function matchPin(runtime: Runtime, member: StaffMember, pin: string): Promise<PinResult> {
   const isLocalMatch = await matchPinVerifier(runtime, member, pin);
+  const hasVerifier = isLocalMatch !== null;
+  if (hasVerifier && !runtime.stores.connection.getState().hasNetwork) return toLocalPinResult(isLocalMatch);
   try {
-    return await checkPinOnServer(
-      runtime,
-      member,
-      pin,
-      isLocalMatch === null ? undefined : PIN_REQUEST_TIMEOUT_MS,
-    );
+    const timeout = hasVerifier ? PIN_REQUEST_TIMEOUT_MS : INTERACTIVE_TIMEOUT_MS;
+    const result = await checkPinOnServer(runtime, member, pin, timeout);
+    // The PIN has changed since the last pull.
+    if (isLocalMatch && result.outcome === 'wrong') await deletePinVerifier(runtime, member.id);
+    return result;
   } catch (error) {
     // The sync engine handles a revoked device or an invalid token.
     void runtime.syncEngine?.requestSync();
     if (!isServerUnreachable(error)) throw error;
+    return toLocalPinResult(isLocalMatch);
   }
-  if (isLocalMatch === null) return { outcome: 'needs_connection' };
-  return isLocalMatch ? { outcome: 'accepted' } : { outcome: 'wrong', remainingAttempts: MAX_PIN_ATTEMPTS };
 }
 
 function recordAttempt(runtime: Runtime, member: StaffMember, result: PinResult): PinResult {
@@ -77,7 +86,7 @@ function recordAttempt(runtime: Runtime, member: StaffMember, result: PinResult)
   if (result.outcome === 'locked') {
     setPinAttempts(database, member, {
       failedAttempts: 0,
-      lockedUntil: clock.readTrustedTime() + result.remainingMs,
+      lockedUntil: clock.createDeadline(result.remainingMs),
     });
   }
   if (result.outcome !== 'wrong') return result;

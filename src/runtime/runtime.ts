@@ -1,4 +1,4 @@
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual, Mutex, pick } from 'es-toolkit';
 
 import { type ApiClient, createApiClient, INTERACTIVE_TIMEOUT_MS } from '@/api/client';
 import { runAction } from '@/db/action';
@@ -17,6 +17,8 @@ import type { SyncEngine } from '@/sync/engine';
 export interface Runtime extends DeviceContext {
   /** Null while the device is signed out. */
   syncEngine: SyncEngine | null;
+  /** Held while the device is being linked or unlinked. */
+  linkMutex: Mutex;
   /** Returns a client, for a request that a person waits on, with the current token of that kind. */
   getClient(tokenKind: 'none' | 'account' | 'device' | 'owner'): ApiClient;
   eraseDatabase(): Promise<void>;
@@ -57,6 +59,7 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
     stores,
     clock,
     syncEngine: null,
+    linkMutex: new Mutex(),
 
     publishChanges: () => stores.device.setState((previous) => readSnapshot(database, clock, previous)),
 

@@ -1,5 +1,6 @@
 import type { Database } from '@/db/database';
 import { getDeviceState, updateDeviceState } from '@/db/repositories/device-state';
+import type { Deadline } from '@/db/schema';
 import type { SystemClock } from '@/platform/services';
 
 /** Network latency makes each measured offset differ a little; ignoring that keeps timestamps in order. */
@@ -9,10 +10,11 @@ export interface Clock {
   /** The device's time, corrected by the last known server offset. Records carry this time. */
   getTime(): number;
   /**
-   * The last server time plus the time that the app has run since. It can lag but never lead, and changing the
-   * device's clock does not move it, so PIN lockouts use it. Each reading is stored, to survive a restart.
+   * For PIN lockouts, which a changed device clock must not end. The deadline passes once the app has run for
+   * `durationMs`, or once the trusted time reaches it: the last server time plus the app's uptime since.
    */
-  readTrustedTime(): number;
+  createDeadline(durationMs: number): Deadline;
+  getRemainingMs(deadline: Deadline): number;
   setServerTime(serverTime: number): void;
 }
 
@@ -20,14 +22,33 @@ export function createClock(database: Database, systemClock: SystemClock): Clock
   const state = getDeviceState(database);
   let clockOffsetMs = state.clockOffsetMs;
   let trustedOffsetMs = state.trustedTime - systemClock.getMonotonicTime();
+  const uptimeOffsetMs = state.uptimeMs - systemClock.getMonotonicTime();
+
+  const getTime = (): number => systemClock.getWallTime() + clockOffsetMs;
+
+  /** Stores each reading, so that it survives a restart. */
+  function readDeadlineClocks(): Deadline {
+    const monotonicTime = systemClock.getMonotonicTime();
+    const reading = {
+      trustedTime: Math.round(monotonicTime + trustedOffsetMs),
+      uptimeMs: Math.round(monotonicTime + uptimeOffsetMs),
+    };
+    updateDeviceState(database, reading);
+    return reading;
+  }
 
   return {
-    getTime: () => systemClock.getWallTime() + clockOffsetMs,
+    getTime,
 
-    readTrustedTime: () => {
-      const trustedTime = Math.round(systemClock.getMonotonicTime() + trustedOffsetMs);
-      updateDeviceState(database, { trustedTime });
-      return trustedTime;
+    createDeadline: (durationMs) => {
+      const { trustedTime, uptimeMs } = readDeadlineClocks();
+      // The trusted time lags by the time that the app was closed, and jumps ahead at the next sync.
+      return { trustedTime: Math.max(trustedTime, getTime()) + durationMs, uptimeMs: uptimeMs + durationMs };
+    },
+
+    getRemainingMs: (deadline) => {
+      const { trustedTime, uptimeMs } = readDeadlineClocks();
+      return Math.max(0, Math.min(deadline.trustedTime - trustedTime, deadline.uptimeMs - uptimeMs));
     },
 
     setServerTime: (serverTime) => {

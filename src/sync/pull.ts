@@ -6,16 +6,15 @@ import { getDeviceState, updateDeviceState } from '@/db/repositories/device-stat
 import { listPendingRecordIds } from '@/db/repositories/outbox';
 import { evaluateStaleReceipts } from '@/db/repositories/receipt-evaluation';
 import { findStaleReceiptId, markStaleReceipts } from '@/db/repositories/stale-receipts';
-import { type Entity, type RecordByEntity, WRITABLE_ENTITIES } from '@/domain/records';
+import { type RecordByEntity, WRITABLE_ENTITIES, type WritableEntity } from '@/domain/records';
 
 import { performBackgroundAction } from './background-action';
 import type { SyncContext } from './context';
 import { applyRetentionBatch } from './retention';
-
-const PULLED_ENTITIES = ['staffMember', 'device', ...WRITABLE_ENTITIES] as const;
+import { confirmCurrentRecords, confirmServerRecords, discardLostServerRecords } from './server-restore';
 
 /** Skips a record with a pending change: after that push, the server sends whichever version won. */
-function storePulledRecords<E extends Entity>(
+function storePulledRecords<E extends WritableEntity>(
   database: Database,
   entity: E,
   records: RecordByEntity[E][],
@@ -35,9 +34,18 @@ function applyPage(
   { changes, cursor, remainingCount, serverTime }: PullResponse,
 ): string[] {
   return database.transaction(() => {
-    for (const entity of PULLED_ENTITIES) storePulledRecords(database, entity, changes[entity]);
+    const { isRestoring: wasRestoring, isResyncing } = getDeviceState(database);
+    storeRecords(database, 'staffMember', changes.staffMember);
+    storeRecords(database, 'device', changes.device);
+    for (const entity of WRITABLE_ENTITIES) {
+      const records = isResyncing
+        ? confirmCurrentRecords(database, entity, changes[entity])
+        : changes[entity];
+      storePulledRecords(database, entity, records);
+    }
     const expiredImageIds = changes.retentionBatch.flatMap((batch) => applyRetentionBatch(database, batch));
-    const wasRestoring = getDeviceState(database).isRestoring;
+    if (isResyncing) confirmServerRecords(database, changes);
+    if (isResyncing && remainingCount === 0) discardLostServerRecords(database);
     // The devices that wrote the restored records have already evaluated them.
     if (!wasRestoring) markStaleReceipts(database, changes);
     const isRestoring = wasRestoring && remainingCount > 0;

@@ -6,14 +6,15 @@ import type { SyncContext } from './context';
 import { uploadPendingImages } from './image-upload';
 import { pullRemoteChanges } from './pull';
 import { pushPendingRecords } from './push';
-import { requeueAllRecords } from './server-restore';
+import { finishResync, startResync } from './server-restore';
 
 /** `revoked` means that the server holds everything this device had, so that it is safe to wipe. */
 export type SyncOutcome = 'synced' | 'revoked';
 
 async function flushRevokedDevice(context: SyncContext): Promise<SyncOutcome> {
   context.database.transaction(() => {
-    updateDeviceState(context.database, { isRevoked: true });
+    // A revoked device cannot pull, so its resync could never finish.
+    updateDeviceState(context.database, { isRevoked: true, isResyncing: false });
     requeueRejectedEntries(context.database);
   });
   context.publishChanges();
@@ -24,15 +25,17 @@ async function flushRevokedDevice(context: SyncContext): Promise<SyncOutcome> {
 
 /** Pushes, then pulls. A failed push skips the pull, which would pass over the records still pending. */
 export async function syncRecords(context: SyncContext): Promise<SyncOutcome> {
-  if (getDeviceState(context.database).isRevoked) return flushRevokedDevice(context);
+  const { database } = context;
   await pushPendingRecords(context);
+  if (getDeviceState(database).isRevoked) return flushRevokedDevice(context);
   try {
     await pullRemoteChanges(context);
-    return 'synced';
+    if (!getDeviceState(database).isResyncing) return 'synced';
+    await finishResync(context);
   } catch (error) {
     if (hasErrorCode(error, 'device_revoked')) return flushRevokedDevice(context);
     if (!hasErrorCode(error, 'cursor_invalid')) throw error;
-    requeueAllRecords(context);
-    return syncRecords(context);
+    startResync(database);
   }
+  return syncRecords(context);
 }

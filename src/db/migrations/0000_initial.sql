@@ -3,10 +3,12 @@ CREATE TABLE `device_state` (
 	`device_id` text,
 	`is_restoring` integer DEFAULT false NOT NULL,
 	`is_revoked` integer DEFAULT false NOT NULL,
+	`is_resyncing` integer DEFAULT false NOT NULL,
 	`pull_cursor` text,
 	`last_sync_at` integer,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
 	`trusted_time` integer DEFAULT 0 NOT NULL,
+	`uptime_ms` integer DEFAULT 0 NOT NULL,
 	`last_bill_sequence` integer DEFAULT 0 NOT NULL,
 	`is_checklist_dismissed` integer DEFAULT false NOT NULL,
 	`appearance` text DEFAULT 'system' NOT NULL
@@ -34,7 +36,13 @@ CREATE TABLE `pin_attempts` (
 	`member_id` text PRIMARY KEY NOT NULL,
 	`pin_version` integer NOT NULL,
 	`failed_attempts` integer NOT NULL,
-	`locked_until` integer
+	`locked_until` text
+);
+--> statement-breakpoint
+CREATE TABLE `unconfirmed_records` (
+	`entity` text NOT NULL,
+	`record_id` text NOT NULL,
+	PRIMARY KEY(`entity`, `record_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `cash_balance` (

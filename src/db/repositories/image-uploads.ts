@@ -4,12 +4,20 @@ import type { Receipt } from '@/domain/records';
 
 import type { WriteContext } from '../context';
 import type { Database } from '../database';
-import { imageUploads } from '../schema';
+import { imageUploads, receipts } from '../schema';
 
 export type ImageUpload = typeof imageUploads.$inferSelect;
+export type ReceiptImage = Pick<Receipt, 'id' | 'imageId'>;
+
+export function listCurrentImages(database: Database): ReceiptImage[] {
+  return database.select({ id: receipts.id, imageId: receipts.imageId }).from(receipts).all();
+}
 
 /** Queues the receipt's current image for upload and extraction, in place of any earlier one. */
-export function enqueueImageUpload({ database, actionId }: WriteContext, { id, imageId }: Receipt): void {
+export function enqueueImageUpload(
+  { database, actionId }: Pick<WriteContext, 'database' | 'actionId'>,
+  { id, imageId }: ReceiptImage,
+): void {
   database.delete(imageUploads).where(eq(imageUploads.receiptId, id)).run();
   database.insert(imageUploads).values({ imageId, receiptId: id, actionId }).run();
 }

@@ -1,6 +1,6 @@
 import { asc, count, countDistinct, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { type SQLiteColumn, union } from 'drizzle-orm/sqlite-core';
-import { chunk } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 
 import type { PushResult } from '@/api/generated';
 import type { Entity, RecordByEntity, WritableEntity } from '@/domain/records';
@@ -10,6 +10,7 @@ import type { Database } from '../database';
 import { imageUploads, outbox, type OutboxPayload } from '../schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
+type EntryOrigin = Pick<OutboxEntry, 'actionId' | 'actorId'>;
 export type SyncState = 'pending' | 'synced' | 'conflict';
 
 const INSERT_BATCH_SIZE = 500;
@@ -19,11 +20,7 @@ export function toOutboxPayload<E extends WritableEntity>(entity: E, data: Recor
   return { entity, data } as OutboxPayload;
 }
 
-export function enqueueRecords(
-  database: Database,
-  origin: Pick<OutboxEntry, 'actionId' | 'actorId'>,
-  payloads: OutboxPayload[],
-): void {
+export function enqueueRecords(database: Database, origin: EntryOrigin, payloads: OutboxPayload[]): void {
   const entries = payloads.map((payload) => ({ ...origin, recordId: payload.data.id, payload }));
   for (const batch of chunk(entries, INSERT_BATCH_SIZE)) database.insert(outbox).values(batch).run();
 }
@@ -60,14 +57,21 @@ export function applyPushResults(database: Database, results: PushResult[]): voi
   });
 }
 
-/** Gives each rejected entry a new sequence number, because the server answers a replayed one as before. */
-export function requeueRejectedEntries(database: Database): void {
-  const entries = database.delete(outbox).where(isNotNull(outbox.rejectionCode)).returning().all();
-  for (const { actionId, actorId, payload } of entries.sort(
-    (first, second) => first.sequence - second.sequence,
-  )) {
+/** Gives each entry a new sequence number, because the server answers a replayed one as before. */
+function requeueEntries(database: Database, entries: OutboxEntry[]): void {
+  for (const { actionId, actorId, payload } of sortBy(entries, ['sequence']))
     enqueueRecords(database, { actionId, actorId }, [payload]);
-  }
+}
+
+export function requeueRejectedEntries(database: Database): void {
+  requeueEntries(database, database.delete(outbox).where(isNotNull(outbox.rejectionCode)).returning().all());
+}
+
+/** Queues `payloads` first, then every pending or rejected entry again, because those may refer to them. */
+export function prependRecords(database: Database, origin: EntryOrigin, payloads: OutboxPayload[]): void {
+  const entries = database.delete(outbox).returning().all();
+  enqueueRecords(database, origin, payloads);
+  requeueEntries(database, entries);
 }
 
 /** Counts user actions, so that a sale with its audit entry, or a receipt with its photo, counts once. */

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { canReplaceVersion } from '@/domain/conflicts';
 import {
   type HeldRecord,
   listDependencyIds,
@@ -63,12 +64,9 @@ export function applyRepeatedTillSale(context: WriteContext, item: ReviewGroup):
     createReviewItem(context, { kind: 'till_credit_sale', targetId: sale.id, note: null, details: {} });
 }
 
-/** Follows the rule of sync: a void is final and wins over an edit; otherwise the later version wins. */
 export function isSuperseded(database: Database, { entity, data }: HeldRecord): boolean {
   const stored = findRecord(database, entity, data.id);
-  if (stored === null) return false;
-  if ('voided' in stored && stored.voided) return true;
-  return stored.updatedAt >= data.updatedAt && !('voided' in data && data.voided);
+  return stored !== null && !canReplaceVersion(stored, data);
 }
 
 /** Returns the held customers and payables that `items` need and that the books lack, even discarded ones. */
