@@ -6,8 +6,11 @@ export function isAmong(column: SQLiteColumn, values: (string | number)[]): SQL 
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Returns a SELECT of `rows` for `insert(table).select()`. SQLite needs the WHERE before an ON CONFLICT. */
-export function selectRows<Table extends SQLiteTable>(table: Table, rows: Table['$inferSelect'][]): SQL {
+/**
+ * Returns a SELECT of `rows` for `insert(table).select()`; an omitted column is NULL, not its default.
+ * SQLite needs the WHERE before an ON CONFLICT.
+ */
+export function selectRows<Table extends SQLiteTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
   const values = Object.keys(getTableColumns(table)).map((key) => `value ->> '$.${key}'`);
   return sql`select ${sql.raw(values.join(', '))} from json_each(${JSON.stringify(rows)}) where true`;
 }

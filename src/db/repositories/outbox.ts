@@ -1,19 +1,17 @@
 import { asc, count, countDistinct, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { type SQLiteColumn, union } from 'drizzle-orm/sqlite-core';
-import { chunk, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import type { PushResult } from '@/api/generated';
 import type { Entity, RecordByEntity, WritableEntity } from '@/domain/records';
 
-import { isAmong } from '../bulk';
+import { isAmong, selectRows } from '../bulk';
 import type { Database } from '../database';
 import { imageUploads, outbox, type OutboxPayload } from '../schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 type EntryOrigin = Pick<OutboxEntry, 'actionId' | 'actorId'>;
 export type SyncState = 'pending' | 'synced' | 'conflict';
-
-const INSERT_BATCH_SIZE = 500;
 
 export function toOutboxPayload<E extends WritableEntity>(entity: E, data: RecordByEntity[E]): OutboxPayload {
   // TypeScript cannot narrow the union by a generic `entity`.
@@ -22,7 +20,7 @@ export function toOutboxPayload<E extends WritableEntity>(entity: E, data: Recor
 
 export function enqueueRecords(database: Database, origin: EntryOrigin, payloads: OutboxPayload[]): void {
   const entries = payloads.map((payload) => ({ ...origin, recordId: payload.data.id, payload }));
-  for (const batch of chunk(entries, INSERT_BATCH_SIZE)) database.insert(outbox).values(batch).run();
+  database.insert(outbox).select(selectRows(outbox, entries)).run();
 }
 
 export function listPendingEntries(database: Database, limit: number): OutboxEntry[] {
