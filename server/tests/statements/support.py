@@ -19,7 +19,8 @@ def build_csv(*lines):
 
 
 def build_xlsx(*sheets):
-    workbook, stream = Workbook(write_only=True), BytesIO()
+    workbook, stream = Workbook(), BytesIO()
+    workbook.remove(workbook.active)
     for rows in sheets:
         sheet = workbook.create_sheet()
         for row in rows:

@@ -28,7 +28,7 @@ def test_statement_is_found_behind_a_cover_sheet():
 
 
 def test_rows_beyond_the_declared_sheet_size_are_read():
-    data = replace_sheet_xml(build_xlsx(SHEET), b"<sheetViews>", b'<dimension ref="A1:A1"/><sheetViews>')
+    data = replace_sheet_xml(build_xlsx(SHEET), b"A1:E4", b"A1:A1")
 
     assert read_credits(data) == EXPECTED_CREDITS
 

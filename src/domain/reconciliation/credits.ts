@@ -10,11 +10,15 @@ export interface BankCredit extends StatementCredit {
   normalizedText: string;
 }
 
+export function normalizeText(text: string): string {
+  return text.toUpperCase().replace(/[^A-Z\d]/g, '');
+}
+
 /** Identical rows are numbered, so that two equal payments stay two. */
 export function identifyCredits(credits: StatementCredit[]): BankCredit[] {
   const occurrenceCounts = new Map<string, number>();
   return credits.map((credit) => {
-    const normalizedText = `${credit.reference}${credit.description}`.replace(/[^a-z\d]/gi, '').toUpperCase();
+    const normalizedText = normalizeText(credit.reference + credit.description);
     const fingerprint = `${credit.date}|${credit.amount}|${normalizedText.slice(0, MAX_KEY_TEXT_LENGTH)}`;
     const occurrence = (occurrenceCounts.get(fingerprint) ?? 0) + 1;
     occurrenceCounts.set(fingerprint, occurrence);

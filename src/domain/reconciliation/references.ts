@@ -1,6 +1,6 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
 
-import { type BankCredit, describeCredit } from './credits';
+import { type BankCredit, describeCredit, normalizeText } from './credits';
 import { type BankPayment, type CreditPair, getDelayDays } from './pairs';
 
 /** Banks reuse journal numbers, so a reference identifies a payment only this near to it. */
@@ -12,33 +12,33 @@ const MAX_REFERENCE_WORD_COUNT = 3;
 /** The retrieval reference number, which both banks of a transfer print. */
 const RRN_PATTERN = /(?:^|\D)\d{12}(?!\d)/;
 
-/** Leading zeros go too, because a spreadsheet drops them from the bank's side. */
-function normalizeReference(text: string): string {
-  return text
-    .replace(/[^a-z\d]/gi, '')
-    .replace(/^0+/, '')
-    .toUpperCase();
+/** A spreadsheet drops them from the bank's side. */
+function trimLeadingZeros(text: string): string {
+  return text.startsWith('0') ? text.replace(/^0+/, '') : text;
 }
 
-/** Returns every part of `text` that could be a reference. */
-function extractReferences(text: string): Set<string> {
-  const words = text.match(/[a-z\d]+/gi) ?? [];
+/** Returns every normalized part of `text` that could be a reference. */
+function extractReferences(text: string): string[] {
+  const words = text.toUpperCase().match(/[A-Z\d]+/g) ?? [];
   const parts: string[] = text.match(/\d+/g) ?? [];
   for (let start = 0; start < words.length; start += 1) {
     let part = '';
-    for (const word of words.slice(start, start + MAX_REFERENCE_WORD_COUNT)) parts.push((part += word));
+    for (const word of words.slice(start, start + MAX_REFERENCE_WORD_COUNT)) {
+      part += word;
+      parts.push(part);
+    }
   }
-  return new Set(parts.map(normalizeReference));
+  return parts.map(trimLeadingZeros);
 }
 
 /** Pairs each credit with the payments whose reference it quotes, whatever their amount, nearest date first. */
 export function listReferencePairs(credits: BankCredit[], payments: BankPayment[]): CreditPair[] {
   const references = payments
-    .flatMap((payment) => payment.references.map((text) => ({ payment, text: normalizeReference(text) })))
+    .flatMap((payment) => payment.references.map((text) => ({ payment, text: trimLeadingZeros(normalizeText(text)) })))
     .filter(({ text }) => text.length >= MIN_REFERENCE_LENGTH && /\d/.test(text));
   const referencesByText = new Map(Object.entries(groupBy(references, ({ text }) => text)));
   const pairs = credits.flatMap((credit) =>
-    [...extractReferences(describeCredit(credit))]
+    uniq(extractReferences(describeCredit(credit)).filter((text) => referencesByText.has(text)))
       .flatMap((text) => referencesByText.get(text) ?? [])
       .map(({ payment }) => ({ credit, payment, distanceDays: Math.abs(getDelayDays({ credit, payment })) }))
       .filter((pair) => pair.distanceDays <= MAX_REFERENCE_DISTANCE_DAYS),
