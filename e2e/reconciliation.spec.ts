@@ -1,22 +1,39 @@
 import { addToDate, toLocalDate, toTimestamp } from '@/domain/dates';
-import type { Transaction } from '@/domain/records';
-import { buildCustomer, buildTransaction } from '@dev/factories';
-import type { ShopClient } from '@dev/seed/shop-client';
+import { buildCustomer } from '@dev/factories';
 
 import { BankCheckPage, STATEMENT_HEADER } from './pages/bank-check-page';
+import { PAYEE_SHOP_OPTIONS, pushBankSale, ReceiptsPage } from './pages/receipts-page';
 import { expect, test } from './support/fixtures';
 
 const date = addToDate(toLocalDate(Date.now()), -10);
+const occurredAt = toTimestamp(date, '10:00');
 
-function buildBankSale(shop: ShopClient, overrides: Partial<Transaction> = {}): Transaction {
-  const occurredAt = toTimestamp(date, '10:00');
-  return buildTransaction({ ...shop.author, method: 'bank', amount: 750_00, occurredAt, ...overrides });
-}
+test.use({ shopOptions: PAYEE_SHOP_OPTIONS });
 
 test.describe('bank check', { tag: '@reconciliation' }, () => {
+  test('a forged receipt is verified, and then appears under Not in the bank', async ({ app, shop }) => {
+    await pushBankSale(shop);
+    const receipts = new ReceiptsPage(app);
+    const bankCheck = new BankCheckPage(app);
+    await app.signIn(shop);
+    await receipts.scanSample('matching-payment.png');
+    await receipts.expectStatus('Verified');
+
+    await app.restartAt('/reconciliation', shop.owner);
+    await bankCheck.chooseStatement([
+      STATEMENT_HEADER,
+      `${date},ATM,200,`,
+      `${toLocalDate(Date.now())},From Sonam,,120`,
+    ]);
+
+    await expect(bankCheck.getListOption('Not in the bank', 1)).toBeChecked();
+    await expect(app.getRow('Karma Wangmo')).toContainText('Accepted by Karma Dorji');
+    await expect(app.getRow('Karma Wangmo')).toContainText('Nu 750.00');
+  });
+
   test('credits are confirmed or recorded, and a second import changes nothing', async ({ app, shop }) => {
     await shop.pushRecords('customer', [buildCustomer({ openingBalance: 900_00 })]);
-    await shop.pushRecords('transaction', [buildBankSale(shop)]);
+    await pushBankSale(shop, { occurredAt });
     const lines = [
       STATEMENT_HEADER,
       `${date},From Sonam,,750`,
@@ -52,8 +69,8 @@ test.describe('bank check', { tag: '@reconciliation' }, () => {
     page,
     shop,
   }) => {
-    const laterSale = buildBankSale(shop, { occurredAt: toTimestamp(date, '11:30') });
-    await shop.pushRecords('transaction', [buildBankSale(shop), laterSale]);
+    await pushBankSale(shop, { occurredAt: toTimestamp(date, '11:30') });
+    await pushBankSale(shop, { occurredAt });
     const bankCheck = new BankCheckPage(app);
     await app.signIn(shop);
     await app.openMenuItem('Bank check');

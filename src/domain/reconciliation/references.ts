@@ -34,7 +34,9 @@ function extractReferences(text: string): string[] {
 /** Pairs each credit with the payments whose reference it quotes, whatever their amount, nearest date first. */
 export function listReferencePairs(credits: BankCredit[], payments: BankPayment[]): CreditPair[] {
   const references = payments
-    .flatMap((payment) => payment.references.map((text) => ({ payment, text: trimLeadingZeros(normalizeText(text)) })))
+    .flatMap((payment) =>
+      payment.references.map((text) => ({ payment, text: trimLeadingZeros(normalizeText(text)) })),
+    )
     .filter(({ text }) => text.length >= MIN_REFERENCE_LENGTH && /\d/.test(text));
   const referencesByText = new Map(Object.entries(groupBy(references, ({ text }) => text)));
   const pairs = credits.flatMap((credit) =>
