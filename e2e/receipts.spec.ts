@@ -131,7 +131,7 @@ test.describe('receipt verification', { tag: '@receipts' }, () => {
 
   test('a camera photo is cropped, and is unreadable without an amount', async ({ app, page }) => {
     await app.pressButton('Scan receipt');
-    await app.pressButton('Take photo');
+    await receipts.takePhoto();
     const corner = page.getByLabel('Top left corner');
     await corner.hover();
     const { x = 0, y = 0 } = (await corner.boundingBox()) ?? {};

@@ -52,6 +52,14 @@ export class ReceiptsPage {
     await this.pickFiles(getSamplePath(fileName));
   }
 
+  /** In a browser, the camera reports that it is ready before its first frame. */
+  async takePhoto(): Promise<void> {
+    await this.app.page.waitForFunction(
+      () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+    );
+    await this.app.pressButton('Take photo');
+  }
+
   async chooseAction(label: string): Promise<void> {
     await this.app.pressButton('More actions');
     await this.app.pressButton(label, this.app.getDialog('More actions'));

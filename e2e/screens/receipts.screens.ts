@@ -21,7 +21,7 @@ test('scan receipt', async ({ app }) => {
   await app.pressButton('Scan receipt');
   await expect(app.getButton('Take photo')).toBeEnabled();
   await captureScreen(app, 'receipts-scan-camera');
-  await app.pressButton('Take photo');
+  await receipts.takePhoto();
   await app.getButton('Use photo').waitFor();
   await captureScreen(app, 'receipts-scan-crop');
   await app.pressButton('Use photo');

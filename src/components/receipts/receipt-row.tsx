@@ -16,6 +16,15 @@ import { createStyles } from '@/hooks/use-theme';
 
 import { getStatusAppearance } from './status-appearance';
 
+const SHOWN_REFERENCE_LENGTH = 5;
+
+/** References of one day start alike, so the end is the part that tells them apart. */
+function shortenReference(reference: string): string {
+  return reference.length > SHOWN_REFERENCE_LENGTH
+    ? `…${reference.slice(-SHOWN_REFERENCE_LENGTH)}`
+    : reference;
+}
+
 function ReceiptThumbnail({ receipt }: { receipt: Receipt }): ReactNode {
   const styles = useStyles();
   const file = useReceiptImage(receipt).data;
@@ -41,7 +50,9 @@ export function ReceiptRecordRow({ receipt }: { receipt: Receipt }): ReactNode {
       title={
         receipt.extractedSender ?? t(`kinds.${receipt.extractedAmount === null ? 'unknown' : receipt.kind}`)
       }
-      caption={[formatTime(receipt.createdAt), receipt.extractedReference].filter(Boolean).join(' · ')}
+      caption={[formatTime(receipt.createdAt), shortenReference(receipt.extractedReference ?? '')]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => router.push(`/receipts/${receipt.id}`)}
       trailing={
         <>

@@ -9,13 +9,14 @@ import {
   type ReviewGroup,
 } from '@/domain/held-records';
 import { assertOwner } from '@/domain/permissions';
+import { getField } from '@/domain/receipts/fields';
 import type { ReviewItem } from '@/domain/records';
 import { parseFieldOverride, parseRepeatedTillSale } from '@/domain/review-details';
 
 import { isAmong } from '../bulk';
 import type { WriteContext } from '../context';
 import type { Database } from '../database';
-import { findRecord } from '../record-store';
+import { findRecord, getRecord } from '../record-store';
 import { saveRecord } from '../save-record';
 import { reviewItems } from '../schema';
 import { addAuditEntry } from './audit-entries';
@@ -45,7 +46,13 @@ export function restoreExtractedValue(context: WriteContext, item: ReviewGroup):
   const override = parseFieldOverride(item);
   if (override === null) throw new Error(`details of review item ${item.id} name no receipt field`);
   resolveReviewItem(context, item, 'declined');
-  correctReceiptFields(context, item.targetId, { [override.field]: override.extractedValue });
+  // The receipt may have a new image by now, whose reading is not the one in the item's details.
+  const { extracted, correction } = getField(
+    getRecord(context.database, 'receipt', item.targetId),
+    override.field,
+  );
+  if (extracted && correction)
+    correctReceiptFields(context, item.targetId, { [override.field]: extracted.value });
 }
 
 /** Throws `CreditLimitError` if the sale takes the customer over their limit. */

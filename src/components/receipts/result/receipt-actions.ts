@@ -84,8 +84,13 @@ function needsPayeeSettings({ receipt }: ReceiptDetails, { settings }: Session):
 }
 
 /** The alternatives to the primary action that are likely enough to be shown on the page. */
-export function listSuggestedActions(details: ReceiptDetails, session: Session): ActionName[] {
+export function listSuggestedActions(
+  details: ReceiptDetails,
+  session: Session,
+  processingState: ProcessingState | null,
+): ActionName[] {
   const { receipt, payableId } = details;
+  if (processingState !== null) return processingState === 'reading' ? [] : ['retry', 'typeFields'];
   if (isAwaitingEntry(receipt) && payableId === null) return ['link', ...listCreateActions(details, session)];
   return compact([
     listBlockingReasons(receipt)[0] === 'date_out_of_range' && 'link',

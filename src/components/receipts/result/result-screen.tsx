@@ -47,10 +47,13 @@ function VerificationResult({ details }: { details: ReceiptDetails }): ReactNode
   const { receipt } = details;
   const memberName = useMemberName(receipt.checkedBy);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const mutations = useReceiptMutations(receipt.id, () => setSheet(null));
+  const mutations = useReceiptMutations(receipt, () => setSheet(null));
   const handlers = useActionHandlers(receipt, mutations, setSheet);
-  const primaryAction = getPrimaryAction(details, shop, useProcessingState(details));
-  const suggestedActions = listSuggestedActions(details, shop).filter((name) => name !== primaryAction);
+  const processingState = useProcessingState(details);
+  const primaryAction = getPrimaryAction(details, shop, processingState);
+  const suggestedActions = listSuggestedActions(details, shop, processingState).filter(
+    (name) => name !== primaryAction,
+  );
   const fields = listShownFieldNames(receipt).map((name) => getField(receipt, name));
 
   const buildAction = (name: ActionName): SheetAction => ({

@@ -50,12 +50,7 @@ export function ResultSheet({
     case 'expense':
       return <ExpenseSheet receipt={receipt} onSave={mutations.createEntry} onClose={onClose} />;
     case 'repayment':
-      return (
-        <CustomerPickerSheet
-          onSelect={(customerId) => mutations.createEntry({ kind: 'repayment', customerId })}
-          onClose={onClose}
-        />
-      );
+      return <CustomerPickerSheet onSelect={mutations.createRepayment} onClose={onClose} />;
     case 'reject':
       return (
         <ReasonSheet

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { confirmOverpayment } from '@/components/repayments/repayment-form';
+import { findCustomerAccount } from '@/db/repositories/customer-accounts';
 import { createEntryFromReceipt, type EntryFromReceipt } from '@/db/repositories/receipt-entries';
 import {
   clearDuplicate,
@@ -16,10 +18,12 @@ import type { Receipt } from '@/domain/records';
 import { requestConfirmation } from '@/feedback/prompts';
 import { showErrorToast, showToast } from '@/feedback/toast';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
+import { useReadContext } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
 export interface ReceiptMutations {
   createEntry(fields: EntryFromReceipt): void;
+  createRepayment(customerId: string): Promise<void>;
   linkEntry(transactionId: string): void;
   rejectReceipt(reason: string): void;
   undoRejection(): void;
@@ -29,9 +33,14 @@ export interface ReceiptMutations {
 }
 
 /** A decision on the receipt calls `onDecided` and leads back to the list. */
-export function useReceiptMutations(id: string, onDecided: () => void): ReceiptMutations {
+export function useReceiptMutations(
+  { id, extractedAmount }: Receipt,
+  onDecided: () => void,
+): ReceiptMutations {
   const { t } = useTranslation(['receipts', 'common']);
   const { terms } = useShop();
+  const getContext = useReadContext();
+  const amount = extractedAmount ?? 0;
   const saveClearedDuplicate = useLocalMutation(clearDuplicate);
 
   function showDecision(receipt: Receipt, message: string): void {
@@ -41,14 +50,23 @@ export function useReceiptMutations(id: string, onDecided: () => void): ReceiptM
     else showToast(message);
   }
 
+  const createEntry = useLocalMutation(
+    (context, fields: EntryFromReceipt) => createEntryFromReceipt(context, id, fields),
+    (receipt, { kind }) =>
+      showDecision(
+        receipt,
+        t('toasts.created', { kind: t(`common:kinds.${kind}`, terms), amount: formatAmount(amount) }),
+      ),
+  );
+
   return {
-    createEntry: useLocalMutation(
-      (context, fields: EntryFromReceipt) => createEntryFromReceipt(context, id, fields),
-      (receipt, { kind }) => {
-        const amount = formatAmount(receipt.extractedAmount ?? 0);
-        showDecision(receipt, t('toasts.created', { kind: t(`common:kinds.${kind}`, terms), amount }));
-      },
-    ),
+    createEntry,
+    createRepayment: async (customerId) => {
+      const account = findCustomerAccount(getContext(), customerId);
+      const isOverpayment = account !== null && amount > account.balance;
+      if (!isOverpayment || (await confirmOverpayment(account, amount)))
+        createEntry({ kind: 'repayment', customerId });
+    },
     linkEntry: useLocalMutation(
       (context, transactionId: string) => linkReceipt(context, id, transactionId),
       (receipt) => showDecision(receipt, t('toasts.linked')),
