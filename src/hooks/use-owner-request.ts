@@ -12,11 +12,11 @@ import { useShop } from './use-shop';
 type OwnerRequest<Input, Result> = (context: OwnerContext, input: Input) => Promise<Result>;
 
 /** The server's check of the PIN issues a new owner token. */
-function requestOwnerPin(): Promise<boolean> {
+function requestOwnerPin(ownerName: string): Promise<boolean> {
   return requestConfirmation({
     title: i18n.t('settings:gate.renewTitle'),
     message: i18n.t('settings:gate.renewMessage'),
-    confirmLabel: i18n.t('auth:pin.enter'),
+    confirmLabel: i18n.t('auth:approval.hint', { name: ownerName }),
     needsPin: true,
   });
 }
@@ -31,7 +31,7 @@ export function useOwnerRequest<Result, Input = void>(
     sendOwnerRequest(
       runtime,
       (client) => request({ runtime, actor: member, client }, input),
-      requestOwnerPin,
+      () => requestOwnerPin(member.name),
     );
 }
 

@@ -17,7 +17,9 @@ import { describeActivity } from './describe-activity';
 
 function ActivityRow({ activity }: { activity: Activity }): ReactNode {
   const { icon, title, target, path } = describeActivity(activity);
-  const origin = compact([formatTime(activity.at), useMemberName(activity.actorId)]).join(' · ');
+  const { t } = useTranslation('settings');
+  const name = useMemberName(activity.actorId);
+  const origin = compact([formatTime(activity.at), name && t('activity.actor', { name })]).join(' ');
   return (
     <ItemRow
       icon={icon}

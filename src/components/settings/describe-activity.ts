@@ -15,6 +15,17 @@ const TARGET_PATHS: Record<TargetEntity, (targetId: string) => string> = {
   device: () => '/settings/devices',
 };
 
+const SETTINGS_FIELD_PATHS: Record<string, string> = {
+  phone: '/settings/business',
+  address: '/settings/business',
+  saleCategories: '/settings/categories',
+  expenseCategories: '/settings/categories',
+  payeeAccountEndings: '/settings/payee-accounts',
+  payeeNames: '/settings/payee-accounts',
+  paymentInstructions: '/settings/payee-accounts',
+  paymentQrImage: '/settings/payee-accounts',
+};
+
 /** By the part of an action before its dot. `path` applies when the target has no page of its own. */
 const SUBJECTS: Record<string, { icon: IconName; path?: string }> = {
   transaction: { icon: 'list' },
@@ -50,6 +61,12 @@ function describeTarget({ targetName, targetAmount, details }: Activity): string
   ]).join(' · ');
 }
 
+function getSettingsPath({ action, details }: Activity): string | undefined {
+  return action === 'settings.edited' && Array.isArray(details.fields)
+    ? SETTINGS_FIELD_PATHS[details.fields[0]]
+    : undefined;
+}
+
 export function describeActivity(activity: Activity): {
   icon: IconName;
   title: string;
@@ -62,6 +79,9 @@ export function describeActivity(activity: Activity): {
     icon: subject?.icon ?? 'time',
     title: getAuditLabel(action),
     target: describeTarget(activity),
-    path: targetEntity === null ? subject?.path : TARGET_PATHS[targetEntity](targetId),
+    path:
+      targetEntity === null
+        ? (subject?.path ?? getSettingsPath(activity))
+        : TARGET_PATHS[targetEntity](targetId),
   };
 }

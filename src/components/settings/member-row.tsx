@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useShop } from '@/hooks/use-shop';
 import { getLockoutRemainingMs } from '@/runtime/pin-check';
 
-export function MemberRow({ member, onPress }: { member: StaffMember; onPress?: () => void }): ReactNode {
+export function MemberRow({ member }: { member: StaffMember }): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const isLockedOut = getLockoutRemainingMs(useRuntime(), member) > 0;
   const isCurrentMember = useShop().member.id === member.id;
@@ -22,7 +23,7 @@ export function MemberRow({ member, onPress }: { member: StaffMember; onPress?: 
       trailing={
         isLockedOut ? <Badge tone="negative" icon="lock-closed" label={t('staff.locked')} /> : undefined
       }
-      onPress={onPress}
+      onPress={() => router.push(`/settings/staff/${member.id}`)}
     />
   );
 }

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { NewPinPad } from '@/components/auth/new-pin-pad';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Avatar } from '@/components/ui/icon';
 import { ItemRow, RowGroup } from '@/components/ui/item-row';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
+import { Text } from '@/components/ui/text';
 import { isOwner } from '@/domain/permissions';
 import type { StaffMember } from '@/domain/records';
 import { showToast } from '@/feedback/toast';
@@ -15,7 +19,6 @@ import { useShop } from '@/hooks/use-shop';
 import { setMemberPin, updateMember } from '@/runtime/administration';
 
 import { MemberAccessRow } from './member-access-row';
-import { MemberRow } from './member-row';
 import { OfflineNotice } from './offline-notice';
 import { TextSheet } from './text-sheet';
 import { createMemberNameRule } from './unique-name-rule';
@@ -64,6 +67,27 @@ function MemberNameSheet({ member, onClose }: EditorProps): ReactNode {
   );
 }
 
+function MemberProfile({ member: { name, role, active } }: { member: StaffMember }): ReactNode {
+  const { t } = useTranslation(['settings', 'common']);
+  const tone = active ? 'accent' : 'neutral';
+  return (
+    <Card gap="sm" align="center">
+      <Avatar name={name} tone={tone} size={64} />
+      <Text variant="subtitle" align="center">
+        {name}
+      </Text>
+      <Badge
+        tone={tone}
+        icon={active ? 'person' : 'ban'}
+        label={t(active ? `common:roles.${role}` : 'staff.deactivated')}
+      />
+      <Text variant="footnote" color="muted" align="center">
+        {t(active ? `staff.roleSummaries.${role}` : 'staff.deactivatedSummary')}
+      </Text>
+    </Card>
+  );
+}
+
 export function MemberScreen(): ReactNode {
   const { t } = useTranslation('settings');
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -79,10 +103,7 @@ export function MemberScreen(): ReactNode {
   return (
     <Page title={t('staff.member')}>
       <OfflineNotice />
-      <RowGroup>
-        <MemberRow member={member} />
-      </RowGroup>
-      {!member.active && <Notice tone="neutral" icon="ban" message={t('staff.deactivatedNotice')} />}
+      <MemberProfile member={member} />
       <RowGroup>
         {member.active && (
           <ItemRow

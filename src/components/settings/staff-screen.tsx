@@ -16,9 +16,7 @@ import { OfflineNotice } from './offline-notice';
 import { SectionNote } from './section-note';
 
 function renderMemberRow(member: StaffMember): ReactNode {
-  return (
-    <MemberRow key={member.id} member={member} onPress={() => router.push(`/settings/staff/${member.id}`)} />
-  );
+  return <MemberRow key={member.id} member={member} />;
 }
 
 export function StaffScreen(): ReactNode {
