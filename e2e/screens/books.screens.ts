@@ -11,6 +11,8 @@ import { expect, test } from '../support/fixtures';
 const LONG_NAME = 'Ugyen Tshering Wangchuk Dorji General Shop and Bakery, Paro';
 
 async function captureSection(app: App, title: string | RegExp, name: string): Promise<void> {
+  // The smallest viewport can scroll the furthest.
+  await app.page.setViewportSize({ width: 360, height: 640 });
   await app.getSection(title).evaluate((section) => section.scrollIntoView());
   await captureScreen(app, name);
 }

@@ -85,8 +85,12 @@ function Plot({ groups, seriesColors, selectedIndex, width }: PlotProps & { widt
                 />
               );
             })}
-            {groupIndex % labelInterval === Math.floor(labelInterval / 2) && (
-              <AxisLabel x={centerX} y={HEIGHT - 5} textAnchor="middle">
+            {groupIndex % labelInterval === 0 && (
+              <AxisLabel
+                x={Math.max(centerX, (LABEL_CHARACTER_WIDTH * label.length) / 2)}
+                y={HEIGHT - 5}
+                textAnchor="middle"
+              >
                 {label}
               </AxisLabel>
             )}

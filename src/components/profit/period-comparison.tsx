@@ -1,21 +1,15 @@
-import { lowerFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountText } from '@/components/ui/amount-text';
 import { Badge } from '@/components/ui/badge';
 import { Section } from '@/components/ui/card';
-import { formatRangeLabel } from '@/components/ui/date-labels';
 import { ItemRow, RowGroup } from '@/components/ui/item-row';
 import { PROFIT_SIDES, type ProfitReport, type ProfitTotals } from '@/db/repositories/profit';
-import type { DateRange, LocalDate } from '@/domain/dates';
 import { formatAmount } from '@/domain/money';
 import { useShop } from '@/hooks/use-shop';
 
-/** For the middle of a sentence: "yesterday" or "1 Dec – 9 Dec". */
-export function formatRangeInSentence(range: DateRange, today: LocalDate): string {
-  return lowerFirst(formatRangeLabel(range, today));
-}
+import { formatRangeInSentence } from './period-labels';
 
 function ChangeRow({ name, report }: { name: keyof ProfitTotals; report: ProfitReport }): ReactNode {
   const { t } = useTranslation('profit');

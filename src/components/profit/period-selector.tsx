@@ -2,20 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/ui/button';
-import { formatDayLabel, formatRangeLabel } from '@/components/ui/date-labels';
 import { DateRangeSheet } from '@/components/ui/date-range-sheet';
 import { Column, Row } from '@/components/ui/layout';
 import type { Option } from '@/components/ui/option';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { formatDate, type LocalDate } from '@/domain/dates';
 import { createPeriod, PERIOD_UNITS, type ReportPeriod, stepPeriod, toPeriod } from '@/domain/report-period';
 import { useShop } from '@/hooks/use-shop';
 
-function formatPeriodLabel({ unit, range }: ReportPeriod, today: LocalDate): string {
-  if (unit === 'day') return formatDayLabel(range.startDate, today);
-  if (unit === 'month') return formatDate(range.startDate, 'MMMM YYYY');
-  return unit === 'year' ? formatDate(range.startDate, 'YYYY') : formatRangeLabel(range, today);
-}
+import { formatPeriodLabel } from './period-labels';
 
 interface PeriodSelectorProps {
   period: ReportPeriod;

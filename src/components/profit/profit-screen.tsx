@@ -17,7 +17,8 @@ import { useLocalQuery } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
 import { CategoryBreakdown } from './category-breakdown';
-import { formatRangeInSentence, PeriodComparison } from './period-comparison';
+import { PeriodComparison } from './period-comparison';
+import { formatRangeInSentence } from './period-labels';
 import { PeriodSelector } from './period-selector';
 import { ProfitBars } from './profit-bars';
 

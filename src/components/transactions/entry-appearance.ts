@@ -29,6 +29,8 @@ export function getStatusBadge(entry: Entry): BadgeProps | null {
     return { label: i18n.t('entry.bankConfirmed'), tone: 'positive', icon: 'checkmark-done' };
   if (entry.receiptStatus === 'verified')
     return { label: i18n.t('entry.verified'), tone: 'positive', icon: 'checkmark' };
+  if (entry.groupId !== null)
+    return { label: i18n.t('transactions:split.badge'), tone: 'neutral', icon: 'pie-chart' };
   return entry.source === 'till'
     ? { label: i18n.t('entry.till'), tone: 'neutral', icon: 'calculator' }
     : null;

@@ -14,15 +14,15 @@ import type { LineItem } from '@/domain/records';
 
 export function ItemLine({ amount, ...item }: LineItem): ReactNode {
   return (
-    <Row gap="lg" align="flex-start">
-      <Column grow>
-        <Text>{item.name}</Text>
-        <Text variant="footnote" color="muted">
-          {formatLineCalculation(item)}
-        </Text>
-      </Column>
-      <AmountText amount={amount} />
-    </Row>
+    <Column>
+      <Row gap="lg" align="flex-start">
+        <Text grow>{item.name}</Text>
+        <AmountText amount={item.amount} />
+      </Row>
+      <Text variant="footnote" color="muted">
+        {formatLineCalculation(item)}
+      </Text>
+    </Column>
   );
 }
 

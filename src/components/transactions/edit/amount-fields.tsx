@@ -43,7 +43,7 @@ function ItemFields({ control, index, item, onRemove }: ItemFieldsProps): ReactN
   const { t } = useTranslation('transactions');
   const { name, unit, amount } = parseItem(item);
   return (
-    <Column role="group" aria-label={name}>
+    <Column role="group" aria-label={name} gap="xs">
       <Row gap="xs" style={styles.itemHeading}>
         <Text variant="strong" numberOfLines={2} grow>
           {name}

@@ -7,12 +7,13 @@ import { FormDateField, FormTextField } from '@/components/forms/form-fields';
 import { ChipGroup } from '@/components/ui/chip';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { isRevenueKind } from '@/domain/effects';
-import { listAllowedMethods, requiresCustomer } from '@/domain/entry-correction';
+import { listAllowedMethods } from '@/domain/entry-correction';
 import { useShop } from '@/hooks/use-shop';
 
 import { CategoryChips } from '../category-chips';
 import { MethodControl } from '../method-control';
 import type { EntryFieldsProps } from './amount-fields';
+import { isCustomerRequired } from './entry-form';
 
 function WorkerField({ control, details: { entry } }: EntryFieldsProps): ReactNode {
   const { t } = useTranslation('transactions');
@@ -43,7 +44,7 @@ export function DetailFields({ control, details }: EntryFieldsProps): ReactNode 
   const { field: customer, fieldState: customerState } = useController({ control, name: 'customerId' });
   const { entry } = details;
   const isSale = isRevenueKind(entry.kind);
-  const isCustomerRequired = requiresCustomer({ ...entry, method: method.value });
+  const needsCustomer = isCustomerRequired(details, method.value);
   const methods = listAllowedMethods(entry);
   return (
     <>
@@ -52,12 +53,12 @@ export function DetailFields({ control, details }: EntryFieldsProps): ReactNode 
           <MethodControl methods={methods} value={method.value} onChange={method.onChange} />
         </FieldFrame>
       )}
-      {(isSale || isCustomerRequired) && (
+      {(isSale || needsCustomer) && (
         <CustomerField
           value={customer.value}
           onChange={customer.onChange}
-          error={isCustomerRequired ? customerState.error?.message : undefined}
-          isOptional={!isCustomerRequired}
+          error={needsCustomer ? customerState.error?.message : undefined}
+          isOptional={!needsCustomer}
         />
       )}
       {(isSale || entry.kind === 'expense') && (

@@ -12,7 +12,6 @@ import { Page } from '@/components/ui/page';
 import { editEntry } from '@/db/repositories/entry-corrections';
 import type { EntryDetails } from '@/db/repositories/entry-details';
 import { isCreditExpense } from '@/db/repositories/expense-payable';
-import { requiresCustomer } from '@/domain/entry-correction';
 import { showErrorToast, showToast } from '@/feedback/toast';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
@@ -25,6 +24,7 @@ import {
   entrySchema,
   type EntryValues,
   hasItems,
+  isCustomerRequired,
   toEntryCorrection,
   toEntryValues,
 } from './entry-form';
@@ -53,7 +53,7 @@ function EditEntryPage({ initialDetails }: { initialDetails: EntryDetails }): Re
   function submitValues(values: EntryValues): void {
     const remainderError = findRemainderError(values);
     if (remainderError) return showErrorToast(remainderError);
-    if (values.customerId === null && requiresCustomer({ ...details.entry, method: values.method })) {
+    if (values.customerId === null && isCustomerRequired(details, values.method)) {
       setError('customerId', { message: t('edit.customerRequired') });
       return showErrorToast(t('edit.invalid'));
     }

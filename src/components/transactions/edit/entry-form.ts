@@ -1,27 +1,23 @@
 import { sum } from 'es-toolkit';
 import { array, type InferType, object, string } from 'yup';
 
+import { formatOptionalAmount } from '@/components/forms/optional-amount';
 import { amountRule, createOptionalTextRule, optionalAmountRule } from '@/components/forms/rules';
+import { lineSchema } from '@/components/sales/sheets/line-schema';
 import type { EntryCorrection } from '@/db/repositories/entry-corrections';
 import type { EntryDetails } from '@/db/repositories/entry-details';
 import { toLocalDate } from '@/domain/dates';
-import { computeUnitemizedAmount } from '@/domain/entry-correction';
+import { computeUnitemizedAmount, requiresCustomer } from '@/domain/entry-correction';
 import { MAX_LENGTH } from '@/domain/limits';
 import { computeLineAmount, formatQuantity, parseQuantity, sumLineItems } from '@/domain/line-items';
-import { formatAmountInput, MAX_AMOUNT, parseAmount } from '@/domain/money';
-import { type LineItem, PAYMENT_METHODS } from '@/domain/records';
-import { i18n } from '@/locales';
+import { MAX_AMOUNT, parseAmount } from '@/domain/money';
+import { type LineItem, PAYMENT_METHODS, type PaymentMethod } from '@/domain/records';
 
 const nullableTextRule = string().nullable().defined();
 
-const itemSchema = object({
-  name: string().defined(),
-  unit: nullableTextRule,
-  quantity: string()
-    .defined()
-    .test('quantity', i18n.t('transactions:edit.quantityInvalid'), (text) => parseQuantity(text) !== null),
-  unitPrice: optionalAmountRule,
-});
+const itemSchema = lineSchema
+  .pick(['quantity', 'unitPrice'])
+  .shape({ name: string().defined(), unit: nullableTextRule });
 
 export const entrySchema = object({
   items: array(itemSchema).defined(),
@@ -43,10 +39,15 @@ export type EntryValues = InferType<typeof entrySchema>;
 type PricingValues = Pick<EntryValues, 'items' | 'unitemizedAmount' | 'discount' | 'typedParts'>;
 
 const parseOrZero = (text: string): number => parseAmount(text) ?? 0;
-const formatOrEmpty = (amount: number): string => (amount > 0 ? formatAmountInput(amount) : '');
+const formatOrEmpty = (amount: number): string => formatOptionalAmount(amount > 0 ? amount : null);
 
 export function hasItems({ firstPart }: EntryDetails): boolean {
   return firstPart.items.length > 0;
+}
+
+/** The customer is shared, so any part can require it. `method` is the edited part's. */
+export function isCustomerRequired({ entry, parts }: EntryDetails, method: PaymentMethod): boolean {
+  return parts.some((part) => requiresCustomer(part.id === entry.id ? { ...part, method } : part));
 }
 
 export function toEntryValues(details: EntryDetails): EntryValues {
@@ -57,13 +58,13 @@ export function toEntryValues(details: EntryDetails): EntryValues {
       name,
       unit,
       quantity: formatQuantity(quantity),
-      unitPrice: formatAmountInput(unitPrice),
+      unitPrice: formatOptionalAmount(unitPrice),
     })),
     unitemizedAmount: hasItems(details) ? formatOrEmpty(computeUnitemizedAmount(parts)) : '',
     discount: formatOrEmpty(firstPart.discount),
     typedParts: parts
       .filter((part) => part.id !== entry.id || !hasItems(details))
-      .map((part) => ({ partId: part.id, amount: formatAmountInput(part.amount) })),
+      .map((part) => ({ partId: part.id, amount: formatOptionalAmount(part.amount) })),
     method,
     category,
     customerId,
