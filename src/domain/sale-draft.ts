@@ -79,10 +79,17 @@ export function computeAdvanceUsed(amount: number, balance: number): number {
   return Math.max(0, Math.min(amount, -balance));
 }
 
+/** A credit sale always uses an advance; a sale by another method does so only with `usesAdvance`. */
+export function computeDraftAdvance(draft: SaleDraft, balance: number): number {
+  return draft.usesAdvance || draft.method === 'credit'
+    ? computeAdvanceUsed(computeRemainder(draft), balance)
+    : 0;
+}
+
 /** Divides the total by method. What an advance pays is credit, which raises `balance` towards 0. */
 export function allocatePayments(draft: SaleDraft, balance: number): Payment[] {
   const remainder = computeRemainder(draft);
-  const advanceUsed = draft.usesAdvance ? computeAdvanceUsed(remainder, balance) : 0;
+  const advanceUsed = computeDraftAdvance(draft, balance);
   const amounts = { cash: 0, bank: 0, card: 0, ...draft.partPayments, credit: advanceUsed };
   amounts[draft.method] += remainder - advanceUsed;
   return PAYMENT_METHODS.map((method) => ({ method, amount: amounts[method] })).filter(

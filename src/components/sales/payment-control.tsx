@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import type { Tone } from '@/constants/theme';
 import { formatAmount } from '@/domain/money';
 import { MONEY_METHODS, PAYMENT_METHODS, type PaymentMethod } from '@/domain/records';
-import { computeAdvanceUsed, sumByMethod, sumPartPayments } from '@/domain/sale-draft';
+import { computeDraftAdvance, sumByMethod, sumPartPayments } from '@/domain/sale-draft';
 
 import type { SaleFormProps } from './use-sale-form';
 
@@ -16,7 +16,7 @@ import type { SaleFormProps } from './use-sale-form';
 function PaymentBreakdown({ form: { draft, payments, customer } }: SaleFormProps): ReactNode {
   const { t } = useTranslation(['sales', 'common']);
   const creditAmount = sumByMethod(payments, 'credit');
-  const advanceUsed = computeAdvanceUsed(creditAmount, customer?.balance ?? 0);
+  const advanceUsed = computeDraftAdvance(draft, customer?.balance ?? 0);
   if (advanceUsed === 0 && sumPartPayments(draft) === 0) return null;
 
   const renderPart = (name: string, amount: number, tone: Tone): ReactNode =>
@@ -34,11 +34,8 @@ function PaymentBreakdown({ form: { draft, payments, customer } }: SaleFormProps
 
 export function PaymentControl({ form }: SaleFormProps): ReactNode {
   function selectMethod(method: PaymentMethod): void {
-    form.updateDraft({
-      method,
-      partPayments: omitBy(form.draft.partPayments, (_, partMethod) => partMethod === method),
-    });
-    if (method === 'credit' && form.draft.customerId === null) form.openSheet({ name: 'customer' });
+    const partPayments = omitBy(form.draft.partPayments, (_, partMethod) => partMethod === method);
+    form.setPayment({ method, partPayments });
   }
 
   return (

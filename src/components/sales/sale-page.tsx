@@ -44,7 +44,7 @@ interface SalePageProps extends SaleFormProps {
   children: ReactNode;
 }
 
-/** The header's caption repeats what was set in a sheet and would otherwise be out of sight. */
+/** The header's caption repeats what was set in a sheet and is not visible elsewhere. */
 export function SalePage({ form, billNumber, action, controls, children }: SalePageProps): ReactNode {
   const { t } = useTranslation(['sales', 'common']);
   const { terms, today } = useShop();

@@ -13,7 +13,7 @@ function createLinkAction(label: string, path: string): ToastAction {
   return { label, onPress: () => router.push(path) };
 }
 
-/** Confirms the sale that `parts` make up, and offers its two most pressing next steps. */
+/** Confirms the sale that `parts` make up, and offers the first two actions that apply to it. */
 export function showSavedSale(parts: Transaction[], changeDue: number, terms: OpenShop['terms']): void {
   const [firstPart] = parts;
   const bankPart = parts.find((part) => part.method === 'bank');

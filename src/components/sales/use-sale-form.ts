@@ -33,6 +33,8 @@ export type SaleSheet =
     }
   | { name: 'line'; line: SaleLine };
 
+type PaymentChoice = Pick<SaleDraft, 'method' | 'partPayments'>;
+
 /** The state that the three entry screens and their sheets share. */
 export interface SaleForm extends SaleDraftState {
   customer: CustomerAccount | null;
@@ -42,6 +44,8 @@ export interface SaleForm extends SaleDraftState {
   sheet: SaleSheet | null;
   openSheet(sheet: SaleSheet): void;
   closeSheet(): void;
+  /** Closes the open sheet, and asks for the customer of a credit sale that has none. */
+  setPayment(payment: PaymentChoice): void;
   setLine(line: SaleLine): void;
   /** Adds `quantity` (one unit by default), and first asks for the price of an item that has none. */
   addItem(item: CatalogItem, quantity?: number): void;
@@ -53,11 +57,16 @@ export interface SaleFormProps {
   form: SaleForm;
 }
 
-function useSaveSale({ lines, plainAmount, note, reference }: SaleDraft) {
+interface SaleSubmission {
+  draft: SaleDraft;
+  changeDue: number;
+}
+
+function useSaveSale({ lines, plainAmount, note, reference }: SaleDraft): (input: SaleSubmission) => void {
   const { terms } = useShop();
   const markSaved = useDiscardGuard(lines.length > 0 || plainAmount > 0 || note !== '' || reference !== '');
   return useLocalMutation(
-    (context, input: { draft: SaleDraft; changeDue: number }) => createSale(context, input.draft),
+    (context, input: SaleSubmission) => createSale(context, input.draft),
     (parts, { changeDue }) => {
       markSaved();
       goBack();
@@ -80,6 +89,11 @@ export function useSaleForm(): SaleForm {
   function updateDraft(changes: SaleInput): void {
     setIsErrorShown(false);
     applyChanges(changes);
+  }
+
+  function setPayment(payment: PaymentChoice): void {
+    updateDraft(payment);
+    setSheet(payment.method === 'credit' && draft.customerId === null ? { name: 'customer' } : null);
   }
 
   function setLine(line: SaleLine): void {
@@ -111,6 +125,7 @@ export function useSaleForm(): SaleForm {
     openSheet: setSheet,
     closeSheet: () => setSheet(null),
     updateDraft,
+    setPayment,
     setLine,
     addItem,
     submitSale,

@@ -10,6 +10,7 @@ import type { ReadContext } from '../context';
 import { customers, dailySaleTotals } from '../schema';
 
 const TOP_COUNT = 5;
+const NO_LIMIT = -1;
 
 type SaleTotalRow = typeof dailySaleTotals.$inferSelect;
 export type SaleTotal = Omit<SaleTotalRow, 'dimension' | 'date'>;
@@ -22,11 +23,12 @@ export function isSaleTotalIn(dimension: SaleTotalRow['dimension'], range: DateR
   );
 }
 
-function selectRanking(
+function listRanking(
   { database, actor }: ReadContext,
   dimension: SaleTotalRow['dimension'],
   range: DateRange,
-) {
+  limit: number,
+): SaleTotal[] {
   assertOwner(actor);
   const { subject, unit, amount, quantity, saleCount } = dailySaleTotals;
   return database
@@ -40,21 +42,23 @@ function selectRanking(
     .from(dailySaleTotals)
     .where(isSaleTotalIn(dimension, range))
     .groupBy(subject, unit)
-    .orderBy(desc(sumOrZero(amount)), subject);
+    .orderBy(desc(sumOrZero(amount)), subject)
+    .limit(limit)
+    .all();
 }
 
 /** Amounts are those of the lines, before any discount on the sale. */
 export function listTopItems(context: ReadContext, range: DateRange): SaleTotal[] {
-  return selectRanking(context, 'item', range).limit(TOP_COUNT).all();
+  return listRanking(context, 'item', range, TOP_COUNT);
 }
 
 /** The amounts add up to the revenue of `range`. */
 export function listWorkerTakings(context: ReadContext, range: DateRange): SaleTotal[] {
-  return selectRanking(context, 'worker', range).all();
+  return listRanking(context, 'worker', range, NO_LIMIT);
 }
 
 export function listTopBuyers(context: ReadContext, range: DateRange): BuyerTotal[] {
-  const totals = selectRanking(context, 'customer', range).limit(TOP_COUNT).all();
+  const totals = listRanking(context, 'customer', range, TOP_COUNT);
   const buyers = context.database
     .select({ id: customers.id, name: customers.name, note: customers.note })
     .from(customers)

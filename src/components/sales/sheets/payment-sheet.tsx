@@ -17,8 +17,8 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { formatAmount, parseAmount } from '@/domain/money';
-import { MONEY_METHODS, PAYMENT_METHODS } from '@/domain/records';
-import { computeAdvanceUsed, computeRemainder, computeTotal } from '@/domain/sale-draft';
+import { MONEY_METHODS, PAYMENT_METHODS, type PaymentMethod } from '@/domain/records';
+import { computeDraftAdvance, computeRemainder, computeTotal } from '@/domain/sale-draft';
 import { useShop } from '@/hooks/use-shop';
 
 import { DueDateField } from '../due-date-field';
@@ -33,7 +33,7 @@ export function PaymentSheet({ form }: SaleFormProps): ReactNode {
   const { draft } = form;
   const { cash, bank, card } = draft.partPayments;
   const [method, setMethod] = useState(draft.method);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: yupResolver(schema),
     defaultValues: {
       cash: formatOptionalAmount(cash),
@@ -46,14 +46,14 @@ export function PaymentSheet({ form }: SaleFormProps): ReactNode {
     pick(useWatch({ control }), partMethods),
     (text) => parseAmount(text ?? '') ?? 0,
   );
-  const remainder = computeRemainder({ ...draft, partPayments });
-  const advanceUsed =
-    draft.usesAdvance || method === 'credit' ? computeAdvanceUsed(remainder, form.customer?.balance ?? 0) : 0;
+  const editedDraft = { ...draft, method, partPayments };
+  const remainder = computeRemainder(editedDraft);
+  const advanceUsed = computeDraftAdvance(editedDraft, form.customer?.balance ?? 0);
 
-  function applyPayments(): void {
-    form.updateDraft({ method, partPayments });
-    if (method === 'credit' && draft.customerId === null) form.openSheet({ name: 'customer' });
-    else form.closeSheet();
+  function selectMethod(newMethod: PaymentMethod): void {
+    // The field of the selected method is hidden, and so must not hold invalid text.
+    if (newMethod !== 'credit') setValue(newMethod, '');
+    setMethod(newMethod);
   }
 
   return (
@@ -75,7 +75,7 @@ export function PaymentSheet({ form }: SaleFormProps): ReactNode {
         ))}
       </Row>
       <FieldFrame label={t('payment.restBy')}>
-        <MethodControl methods={PAYMENT_METHODS} value={method} onChange={setMethod} />
+        <MethodControl methods={PAYMENT_METHODS} value={method} onChange={selectMethod} />
       </FieldFrame>
       {advanceUsed > 0 && <AmountLine label={t('document.advanceUsed')} amount={advanceUsed} />}
       {remainder < 0 ? (
@@ -88,7 +88,7 @@ export function PaymentSheet({ form }: SaleFormProps): ReactNode {
         size="large"
         label={t('common:actions.done')}
         disabled={remainder < 0}
-        onPress={handleSubmit(applyPayments)}
+        onPress={handleSubmit(() => form.setPayment({ method, partPayments }))}
       />
     </Sheet>
   );
