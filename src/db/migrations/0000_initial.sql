@@ -76,6 +76,7 @@ CREATE TABLE `daily_sale_totals` (
 	PRIMARY KEY(`dimension`, `date`, `subject`, `unit`)
 );
 --> statement-breakpoint
+CREATE INDEX `daily_sale_totals_for_ranking` ON `daily_sale_totals` (`dimension`,`date`,`subject`,`unit`,`amount`,`quantity`,`sale_count`);--> statement-breakpoint
 CREATE TABLE `daily_search_terms` (
 	`date` text PRIMARY KEY NOT NULL,
 	`tags` text NOT NULL,

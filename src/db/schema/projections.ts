@@ -31,7 +31,19 @@ export const dailySaleTotals = sqliteTable(
     amount: integer().notNull(),
     saleCount: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.dimension, table.date, table.subject, table.unit] })],
+  (table) => [
+    primaryKey({ columns: [table.dimension, table.date, table.subject, table.unit] }),
+    // Covers the rankings, which then read no table row.
+    index('daily_sale_totals_for_ranking').on(
+      table.dimension,
+      table.date,
+      table.subject,
+      table.unit,
+      table.amount,
+      table.quantity,
+      table.saleCount,
+    ),
+  ],
 );
 
 /** The distinct values in each date's transactions, so that a search reads only the dates that can match. */

@@ -48,7 +48,7 @@ export function renderBillPage(content: DocumentContent, shop: Shop): string {
       </div>`,
   );
   const body = html`${voidNotice && html`<h2>${voidNotice}</h2>`}
-    <div class="row">${factBlocks}</div>
+    <div class="row" style="flex-wrap: wrap">${factBlocks}</div>
     <table>
       ${items.length > 0 && renderHeadings()}
       <tbody>
