@@ -15,6 +15,8 @@ const POLL_INTERVAL_MS = MINUTE_MS;
 export interface SyncEngine {
   /** Resolves when the attempt has ended; the stores then show how it went. */
   requestSync(): Promise<void>;
+  /** Resolves when the running and queued attempts, for records and for images, have ended. */
+  waitUntilIdle(): Promise<void>;
   /** Resolves once nothing of this engine can write to the database any more. */
   stop(): Promise<void>;
 }
@@ -78,15 +80,20 @@ export function startSyncEngine(
   });
   void recordTask.request();
 
+  async function waitUntilIdle(): Promise<void> {
+    await Promise.all([recordTask.waitUntilIdle(), imageTask.waitUntilIdle()]);
+  }
+
   return {
     requestSync: recordTask.request,
+    waitUntilIdle,
     stop: async () => {
       abortController.abort();
       liveChannel.close();
       clearInterval(pollTimer);
       unsubscribeFromForeground();
       unsubscribeFromNetwork();
-      await Promise.all([recordTask.waitUntilIdle(), imageTask.waitUntilIdle()]);
+      await waitUntilIdle();
     },
   };
 }
