@@ -17,7 +17,7 @@ export function ItemLine({ amount, ...item }: LineItem): ReactNode {
     <Column>
       <Row gap="lg" align="flex-start">
         <Text grow>{item.name}</Text>
-        <AmountText amount={item.amount} />
+        <AmountText amount={amount} />
       </Row>
       <Text variant="footnote" color="muted">
         {formatLineCalculation(item)}

@@ -16,8 +16,8 @@ import { type LineItem, PAYMENT_METHODS, type PaymentMethod } from '@/domain/rec
 const nullableTextRule = string().nullable().defined();
 
 const itemSchema = lineSchema
-  .pick(['quantity', 'unitPrice'])
-  .shape({ name: string().defined(), unit: nullableTextRule });
+  .pick(['quantity'])
+  .shape({ name: string().defined(), unit: nullableTextRule, unitPrice: optionalAmountRule });
 
 export const entrySchema = object({
   items: array(itemSchema).defined(),
@@ -39,7 +39,6 @@ export type EntryValues = InferType<typeof entrySchema>;
 type PricingValues = Pick<EntryValues, 'items' | 'unitemizedAmount' | 'discount' | 'typedParts'>;
 
 const parseOrZero = (text: string): number => parseAmount(text) ?? 0;
-const formatOrEmpty = (amount: number): string => formatOptionalAmount(amount > 0 ? amount : null);
 
 export function hasItems({ firstPart }: EntryDetails): boolean {
   return firstPart.items.length > 0;
@@ -60,8 +59,8 @@ export function toEntryValues(details: EntryDetails): EntryValues {
       quantity: formatQuantity(quantity),
       unitPrice: formatOptionalAmount(unitPrice),
     })),
-    unitemizedAmount: hasItems(details) ? formatOrEmpty(computeUnitemizedAmount(parts)) : '',
-    discount: formatOrEmpty(firstPart.discount),
+    unitemizedAmount: hasItems(details) ? formatOptionalAmount(computeUnitemizedAmount(parts)) : '',
+    discount: formatOptionalAmount(firstPart.discount),
     typedParts: parts
       .filter((part) => part.id !== entry.id || !hasItems(details))
       .map((part) => ({ partId: part.id, amount: formatOptionalAmount(part.amount) })),
