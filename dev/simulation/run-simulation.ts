@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 
-import { listReceiptImages } from '@/api/generated';
+import { listReceiptImages, pullChanges } from '@/api/generated';
 import { getDeviceState } from '@/db/repositories/device-state';
 import { listImageUploads } from '@/db/repositories/image-uploads';
 
 import { buildCustomer, buildPayable, buildTransaction } from '../factories';
-import { createShop } from '../seed/shop-client';
+import { createShop, type ShopClient } from '../seed/shop-client';
 import type { SyncingDevice } from '../testing/syncing-device';
 import { assertConsistentBooks, assertNothingLost, assertSameBooks } from './invariants';
 import { SimulatedDevice, type SimulatedShop } from './simulated-device';
@@ -38,16 +38,23 @@ function hasQueuedWork(device: SyncingDevice): boolean {
   return device.getSnapshot().pendingCount > 0 || listImageUploads(device.runtime.database).length > 0;
 }
 
+async function haveConverged({ client }: ShopClient, devices: SyncingDevice[]): Promise<boolean> {
+  const [since, ...otherCursors] = uniq(
+    devices.map(({ runtime }) => getDeviceState(runtime.database).pullCursor),
+  );
+  if (otherCursors.length > 0 || devices.some(hasQueuedWork)) return false;
+  return (await pullChanges({ client, query: { since } })).data.cursor === since;
+}
+
 /** Takes several rounds, because a pull can change a receipt's status, which is then pushed. */
-async function syncUntilConverged(devices: SyncingDevice[]): Promise<void> {
+async function syncUntilConverged(client: ShopClient, devices: SyncingDevice[]): Promise<void> {
   for (const device of devices) device.network.clearFault();
   for (let round = 0; round < MAX_SYNC_ROUNDS; round += 1) {
     for (const device of devices) {
       await device.syncRecords();
       await device.runtime.syncEngine?.waitUntilIdle();
     }
-    const cursors = new Set(devices.map(({ runtime }) => getDeviceState(runtime.database).pullCursor));
-    if (cursors.size === 1 && !devices.some(hasQueuedWork)) return;
+    if (await haveConverged(client, devices)) return;
   }
   throw new Error(`devices have not converged after ${MAX_SYNC_ROUNDS} rounds`);
 }
@@ -69,7 +76,7 @@ export async function runSimulation(apiUrl: string, seed: number): Promise<numbe
   try {
     await Promise.all(simulatedDevices.map((device) => device.signInAndEnableFaults()));
     await Promise.all(simulatedDevices.map(runSteps));
-    await syncUntilConverged(devices);
+    await syncUntilConverged(shop.client, devices);
 
     const serverRecords = await shop.client.pullAllChanges();
     const { data } = await listReceiptImages({ client: shop.client.client });

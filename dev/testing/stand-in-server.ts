@@ -104,6 +104,8 @@ export class StandInServer {
     if (!this.records.find('staffMember', actorId)) return 'forbidden';
     if ('customerId' in data && data.customerId && !this.records.find('customer', data.customerId))
       return 'unknown_reference';
+    if ('payableId' in data && data.payableId && !this.records.find('payable', data.payableId))
+      return 'unknown_reference';
     return this.rejectionCodeByRecordId.get(data.id) ?? null;
   }
 

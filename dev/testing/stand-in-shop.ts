@@ -11,6 +11,8 @@ export const OWNER_LOGIN = {
   owner: { name: OWNER.name, pin: OWNER_PIN },
 };
 
+export const CASH_SALE = { kind: 'sale', method: 'cash', amount: 500_00, category: 'Groceries' } as const;
+
 /** The test shop on a stand-in server. Time passes, for every device too, only when `server.time` is raised. */
 export class StandInShop {
   readonly server = new StandInServer();
@@ -28,6 +30,15 @@ export class StandInShop {
     this.devices.push(device);
     await device.signIn(OWNER_LOGIN);
     return device;
+  }
+
+  /** Ends every network fault, and syncs until each device has the others' records. */
+  async syncDevices(): Promise<void> {
+    for (const device of this.devices) {
+      device.network.clearFault();
+      await device.syncRecordsAndImages();
+    }
+    await Promise.all(this.devices.map((device) => device.syncRecords()));
   }
 
   revokeDevice(device: SyncingDevice): void {
