@@ -70,6 +70,10 @@ def test_unusable_file_is_refused(data, expected_code):
     assert get_refusal(data).code == expected_code
 
 
+def test_more_than_12_sheets_are_refused():
+    assert get_refusal(build_xlsx(SHEET, *[[]] * 12)).code == "statement_too_large"
+
+
 def test_more_than_50000_rows_are_refused():
     assert get_refusal(build_csv(HEADER, *[CREDIT_LINE] * 50_001)).code == "statement_too_large"
 

@@ -51,7 +51,8 @@ def test_reversal_in_the_credit_column_is_no_credit():
     [
         ("31/02/2027,Sonam,,200.00,", "invalid_date"),
         (",Sonam,,200.00,", "invalid_date"),
-        ("06/01/2027 Sonam 200.00", "invalid_date"),
+        ("06/01/2027 Sonam 200", "invalid_date"),
+        ("Sonam 200.00", "invalid_date"),
         ("06/01/2027,Sonam,,#VALUE!,", "invalid_amount"),
         ("06/01/2027,Sonam,,,10950.00", "invalid_amount"),
         ("06/01/2027,Sonam,200.00,10950.00", "unknown_direction"),

@@ -7,6 +7,7 @@ MAX_ROW_COUNT = 50_000
 # The header must be among this many leading rows, which do not count towards MAX_ROW_COUNT.
 MAX_LEADING_ROW_COUNT = 100
 MAX_COLUMN_COUNT = 100
+MAX_SHEET_COUNT = 12
 # A workbook of MAX_ROW_COUNT rows and ten columns expands to about 30 MB.
 MAX_EXPANDED_BYTE_COUNT = 40 * 1024 * 1024
 

@@ -60,5 +60,6 @@ def _is_remark(row: Row, columns: StatementColumns) -> bool:
     return not (
         any(row.get_cell(index) for index in (columns.credit, columns.debit, columns.amount))
         or parse_date(row.get_cell(columns.date))
+        or row.get_cell(columns.date)[:1].isdigit()
         or DECIMAL_PATTERN.search(row.join_cells())
     )

@@ -35,5 +35,6 @@ def build_rows(records: Iterable[Sequence[str]]) -> list[Row]:
 
 def clean_cell(cell: str) -> str:
     """Collapse whitespace, and unwrap '0012 and ="0012", by which banks keep a number as text."""
-    text = " ".join(cell.split())[:MAX_CELL_LENGTH]
+    # Cut first: in a workbook, every cell can refer to one shared string of many megabytes.
+    text = " ".join(cell[:MAX_CELL_LENGTH].split())
     return text[2:-1] if text.startswith('="') and text.endswith('"') else text.removeprefix("'")

@@ -12,6 +12,7 @@ from tsideb.statements.limits import (
     MAX_EXPANDED_BYTE_COUNT,
     MAX_LEADING_ROW_COUNT,
     MAX_ROW_COUNT,
+    MAX_SHEET_COUNT,
     enforce_limit,
 )
 from tsideb.statements.table import Row, build_rows
@@ -52,6 +53,7 @@ def _check_expanded_size(data: bytes) -> None:
 def _read_sheets(data: bytes) -> dict[str, list[Row]]:
     rows_by_title = {}
     with closing(load_workbook(BytesIO(data), read_only=True, data_only=True, keep_links=False)) as workbook:
+        enforce_limit(len(workbook.worksheets), MAX_SHEET_COUNT, "sheets")
         for sheet in workbook.worksheets:
             if sheet.sheet_state == "visible":
                 # Report generators often declare a wrong size, at which openpyxl would stop reading.
