@@ -76,6 +76,6 @@ test(
     await app.getRow('Export your old records').click();
     await app.enterPin(shop.owner.pin);
 
-    await expect(app.getText(/^Records are kept for 24 months\. 1 dated before/)).toBeVisible();
+    await expect(app.getText(/^Tsideb keeps 24 months\. 1 record from before/)).toBeVisible();
   },
 );

@@ -1,7 +1,8 @@
 /** The columns of each exported file. */
+import type { ReadContext } from '@/db/context';
 import * as sources from '@/db/repositories/export-sources';
 import { getShop } from '@/db/repositories/shop';
-import { formatTimestamp, toLocalDate } from '@/domain/dates';
+import { type DateRange, formatTimestamp, toLocalDate } from '@/domain/dates';
 import { formatQuantity } from '@/domain/line-items';
 import { CHHERTUM_PER_NGULTRUM, formatAmountDigits } from '@/domain/money';
 import { formatPhone } from '@/domain/phone';
@@ -192,4 +193,14 @@ const TABLE_FACTORIES: Record<TableName, (scope: sources.ExportScope, findName: 
 export function createExportTable(scope: sources.ExportScope, name: TableName): ExportTable {
   const { members } = getShop(scope.database);
   return TABLE_FACTORIES[name](scope, (memberId) => members.find((member) => member.id === memberId)?.name);
+}
+
+export function countTableRows(
+  context: ReadContext,
+  range: DateRange | null,
+): { name: TableName; count: number }[] {
+  return TABLE_NAMES.map((name) => ({
+    name,
+    count: createExportTable({ ...context, range }, name).countRows(),
+  }));
 }

@@ -11,7 +11,7 @@ import { PickerField } from '@/components/ui/picker-field';
 import { QueryView } from '@/components/ui/query-view';
 import type { IconName } from '@/constants/theme';
 import type { DateRange } from '@/domain/dates';
-import { createExportTable, TABLE_NAMES, type TableName } from '@/export/tables';
+import { countTableRows, type TableName } from '@/export/tables';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
@@ -35,7 +35,7 @@ export function ExportScreen(): ReactNode {
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const controls = useExport(range);
   const rowCountsQuery = useLocalQuery(['exportRowCounts', range], (context) =>
-    TABLE_NAMES.map((name) => ({ name, count: createExportTable({ ...context, range }, name).countRows() })),
+    countTableRows(context, range),
   );
   const shareIcon = (
     <Icon name="share-outline" color={controls.state?.status === 'running' ? 'muted' : 'accent'} />

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AmountText } from '@/components/ui/amount-text';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
-import { formatShortDate } from '@/components/ui/date-labels';
-import { ItemRow } from '@/components/ui/item-row';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
 import type { BankEntry } from '@/db/repositories/bank-entries';
-import { formatTime } from '@/domain/dates';
+import { formatDate, formatTime } from '@/domain/dates';
 import { formatAmount } from '@/domain/money';
 import type { ConfirmedPayment, MissingPayment } from '@/domain/reconciliation/result';
 import { useMemberName, useShop } from '@/hooks/use-shop';
@@ -38,17 +41,25 @@ export function PaymentRow({
   const { terms } = useShop();
   const name = useMemberName(payment.acceptedBy);
   return (
-    <ItemRow
-      title={payment.payerName ?? t(`common:kinds.${payment.kind}`, terms)}
-      caption={`${name === null ? t('payment.acceptedAtTill') : t('payment.acceptedBy', { name })}\n${detail}`}
-      onPress={onPress}
-      trailing={
-        <>
-          <AmountText amount={payment.amount} />
-          <Badge {...badge} />
-        </>
-      }
-    />
+    <Touchable onPress={onPress} pressedScale={0.985} style={styles.row}>
+      <Row gap="md">
+        <Text variant="strong" numberOfLines={1} grow>
+          {payment.payerName ?? t(`common:kinds.${payment.kind}`, terms)}
+        </Text>
+        <AmountText amount={payment.amount} />
+      </Row>
+      <Row gap="md">
+        <Column grow>
+          <Text variant="footnote" color="secondary">
+            {name === null ? t('payment.acceptedAtTill') : t('payment.acceptedBy', { name })}
+          </Text>
+          <Text variant="footnote" color="muted">
+            {detail}
+          </Text>
+        </Column>
+        <Badge {...badge} />
+      </Row>
+    </Touchable>
   );
 }
 
@@ -65,9 +76,10 @@ export function MissingPaymentRow({ payment, reason, bankAmount }: MissingPaymen
 
 export function ConfirmedPaymentRow({ payment, credit }: ConfirmedPayment<BankEntry>): ReactNode {
   const { t } = useTranslation('reconciliation');
-  const { today } = useShop();
   const label = credit
-    ? t('payment.creditedOn', { date: formatShortDate(credit.date, today) })
+    ? t('payment.creditedOn', { date: formatDate(credit.date, 'D MMM') })
     : t(payment.confirmation?.creditKey ? 'payment.otherStatement' : 'payment.ticked');
   return <PaymentRow payment={payment} badge={{ label, tone: 'positive', icon: 'checkmark-done' }} />;
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md } });

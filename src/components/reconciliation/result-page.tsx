@@ -1,4 +1,4 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { orderBy, sumBy, uniq } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -105,7 +105,7 @@ export function ResultPage({ statement, onChangeColumns, onBack }: ResultPagePro
   return (
     <Page
       title={t('title')}
-      caption={t('period', { startDate: formatDate(period.startDate), endDate: formatDate(period.endDate) })}
+      caption={uniq([formatDate(period.startDate), formatDate(period.endDate)]).join(' – ')}
       actions={[{ icon: 'options-outline', label: t('columns.title'), onPress: onChangeColumns }]}
       onBack={onBack}
       isScrollable={false}

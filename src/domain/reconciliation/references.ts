@@ -38,6 +38,7 @@ export function listReferencePairs(credits: BankCredit[], payments: BankPayment[
       payment.references.map((text) => ({ payment, text: trimLeadingZeros(normalizeText(text)) })),
     )
     .filter(({ text }) => text.length >= MIN_REFERENCE_LENGTH && /\d/.test(text));
+  if (references.length === 0) return [];
   const referencesByText = new Map(Object.entries(groupBy(references, ({ text }) => text)));
   const pairs = credits.flatMap((credit) =>
     uniq(extractReferences(describeCredit(credit)).filter((text) => referencesByText.has(text)))

@@ -30,6 +30,12 @@ test('a reference that the bank has with another amount shows that amount', () =
   expect(missing).toMatchObject([{ reason: 'differentAmount', bankAmount: 75_00 }]);
 });
 
+test('a credit points to the payment that has its reference with another amount', () => {
+  const { unrecorded } = buildResult([{ reference: '48291', amount: 75_00 }], [{ references: ['48291'] }]);
+
+  expect(unrecorded).toMatchObject([{ differingPaymentId: 'sale' }]);
+});
+
 test('an unlinked credit suggests the payments of its amount within four days', () => {
   const { missing, unrecorded } = buildResult(
     [{}],

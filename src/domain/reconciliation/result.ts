@@ -4,6 +4,7 @@ import { addToDate } from '../dates';
 import type { BankCredit } from './credits';
 import {
   type BankPayment,
+  type CreditPair,
   getLinkedCreditKey,
   indexByAmountAndDate,
   listUnlinkedCredits,
@@ -33,6 +34,8 @@ export interface UnrecordedCredit<Payment> {
   credit: BankCredit;
   /** The payments that it could be, for the owner to decide. */
   candidates: Payment[];
+  /** A payment with this credit's reference and another amount, which needs correcting and no second entry. */
+  differingPaymentId: string | null;
 }
 
 export interface Reconciliation<Payment> {
@@ -45,14 +48,10 @@ function explainMissingPayments<Payment extends BankPayment>(
   { period }: Statement,
   payments: Payment[],
   unrecorded: UnrecordedCredit<Payment>[],
+  differingPairs: CreditPair[],
 ): MissingPayment<Payment>[] {
   const candidates = new Set(unrecorded.flatMap((item) => item.candidates));
-  const credits = unrecorded.map((item) => item.credit);
-  const bankAmounts = new Map(
-    listReferencePairs(credits, payments)
-      .filter(({ credit, payment }) => credit.amount !== payment.amount)
-      .map(({ credit, payment }) => [payment, credit.amount]),
-  );
+  const bankAmounts = new Map(differingPairs.map(({ credit, payment }) => [payment, credit.amount]));
   const lastSettledDate = addToDate(period.endDate, -MAX_CREDIT_DELAY_DAYS);
 
   function getReason(payment: Payment): MissingPayment<Payment>['reason'] {
@@ -86,15 +85,17 @@ export function buildReconciliation<Payment extends BankPayment>(
     ({ payment }) => payment.confirmation?.confirmed === true,
   );
 
+  const unconfirmedPayments = unconfirmed.map((item) => item.payment);
+  const differingPairs = listReferencePairs(credits, unconfirmedPayments).filter(
+    ({ credit, payment }) => credit.amount !== payment.amount,
+  );
+  const differingPaymentIds = new Map(differingPairs.map(({ credit, payment }) => [credit, payment.id]));
   const findPayments = indexByAmountAndDate(listUnlinkedPayments(payments));
   const unrecorded = listUnlinkedCredits(credits, payments).map((credit) => ({
     credit,
     candidates: SUGGESTED_DELAYS.flatMap((delayDays) => findPayments(credit, delayDays)),
+    differingPaymentId: differingPaymentIds.get(credit) ?? null,
   }));
-  const unconfirmedPayments = unconfirmed.map((item) => item.payment);
-  return {
-    confirmed,
-    missing: explainMissingPayments(statement, unconfirmedPayments, unrecorded),
-    unrecorded,
-  };
+  const missing = explainMissingPayments(statement, unconfirmedPayments, unrecorded, differingPairs);
+  return { confirmed, missing, unrecorded };
 }
