@@ -42,12 +42,12 @@ function applyPage(
         ? confirmCurrentRecords(database, entity, changes[entity])
         : changes[entity];
       storePulledRecords(database, entity, records);
+      // The devices that wrote the restored records have already evaluated them.
+      if (!wasRestoring) markStaleReceipts(database, { [entity]: records });
     }
     const expiredImageIds = changes.retentionBatch.flatMap((batch) => applyRetentionBatch(database, batch));
     if (isResyncing) confirmServerRecords(database, changes);
     if (isResyncing && remainingCount === 0) discardLostServerRecords(database);
-    // The devices that wrote the restored records have already evaluated them.
-    if (!wasRestoring) markStaleReceipts(database, changes);
     const isRestoring = wasRestoring && remainingCount > 0;
     if (!isRestoring) refreshProjections(database);
     updateDeviceState(database, { pullCursor: cursor, isRestoring, lastSyncAt: serverTime });

@@ -127,6 +127,7 @@ CREATE TABLE `stale_receipts` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `stale_receipts_by_time` ON `stale_receipts` (`created_at`);--> statement-breakpoint
 CREATE TABLE `audit_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -262,7 +263,7 @@ CREATE TABLE `receipts` (
 	`extraction` text
 );
 --> statement-breakpoint
-CREATE INDEX `receipts_by_time` ON `receipts` (`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `receipts_by_time` ON `receipts` (`created_at`,`id`,`extracted_sender`,`extracted_reference`,`extracted_amount`);--> statement-breakpoint
 CREATE INDEX `receipts_by_status` ON `receipts` (`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `receipts_by_transaction` ON `receipts` (`matched_transaction_id`,`status`);--> statement-breakpoint
 CREATE INDEX `receipts_by_original` ON `receipts` (`duplicate_of_id`);--> statement-breakpoint

@@ -37,7 +37,7 @@ function markReceipts(database: Database, condition: SQL | undefined): void {
 function dependsOnTransactions(transactions: Transaction[]): SQL | undefined {
   const ids = transactions.map(({ id }) => id);
   const amounts = transactions.map(({ amount }) => amount);
-  // A payment lies within one window of its entry, and is scanned no earlier than one window before that.
+  // One window separates an entry from the printed day, and another that day from the scan.
   const earliestScanTime =
     Math.min(...transactions.map(({ occurredAt }) => occurredAt)) - 2 * MATCH_WINDOW_MS - DAY_MS;
   return or(

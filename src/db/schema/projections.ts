@@ -123,7 +123,11 @@ export const receiptKeys = sqliteTable(
 );
 
 /** Receipts whose status must be evaluated again. */
-export const staleReceipts = sqliteTable('stale_receipts', {
-  receiptId: text().primaryKey(),
-  createdAt: integer().notNull(),
-});
+export const staleReceipts = sqliteTable(
+  'stale_receipts',
+  {
+    receiptId: text().primaryKey(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('stale_receipts_by_time').on(table.createdAt)],
+);

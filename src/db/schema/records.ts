@@ -133,7 +133,14 @@ export const receipts = sqliteTable(
     extraction: jsonColumn<Records.Receipt['extraction']>(),
   },
   (table) => [
-    index('receipts_by_time').on(table.createdAt, table.id),
+    // The searched columns are in the index, so that a search reads no row that it does not return.
+    index('receipts_by_time').on(
+      table.createdAt,
+      table.id,
+      table.extractedSender,
+      table.extractedReference,
+      table.extractedAmount,
+    ),
     index('receipts_by_status').on(table.status, table.createdAt, table.id),
     index('receipts_by_transaction').on(table.matchedTransactionId, table.status),
     index('receipts_by_original').on(table.duplicateOfId),
