@@ -59,3 +59,10 @@ def test_declined_paper_slip_is_failed():
 
 def test_bill_payment_screen_is_a_screenshot():
     assert extract_page("Payment Successful\nBill No    4471\nTotal      Nu. 900").kind == "screenshot"
+
+
+@pytest.mark.parametrize(
+    "text", ["Payment failed. If debited, call us", "Message: Transaction failed", "Declined 10:15 AM"]
+)
+def test_failure_outside_a_heading_outweighs_an_implied_success(text):
+    assert extract_page(f"{text}\nPaid to Norbu Shop\nNu. 750").payment_state == "failed"

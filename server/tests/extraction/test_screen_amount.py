@@ -83,3 +83,8 @@ def test_two_labelled_amounts_need_review():
     extraction = extract_page("Amount    Nu. 750.00\nAmount    Nu. 570.00")
 
     assert extraction.fields.amount.confidence < REVIEW_THRESHOLD
+
+
+@pytest.mark.parametrize("text", ["Nu. 1,000,000,000,000,000,000", f"Rupees One {'Hundred ' * 10}Only"])
+def test_number_too_large_to_store_is_no_amount(text):
+    assert extract_page(f"Payment Successful\n{text}").fields.amount is None

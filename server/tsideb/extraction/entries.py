@@ -13,7 +13,10 @@ MAX_FIRST_VALUE_GAP = 2.2
 MAX_NEXT_VALUE_GAP = 1.2
 MAX_INDENT = 2.5
 
+HORIZONTAL_DISTANCE_WEIGHT = 0.1
+"""Small, so that a label in the same row wins over a nearer one in the next row."""
 MAX_INITIALS_LENGTH = 3
+"""The initials in an avatar beside a name are not an unknown label."""
 
 
 @dataclass(eq=False)
@@ -49,11 +52,8 @@ def find_entries(page: Page) -> list[Entry]:
 
 
 def _find_entry_beside(box: TextBox, labels: dict[TextBox, Entry]) -> Entry | None:
-    def measure_distance(label: TextBox) -> tuple[bool, float]:
-        # Vertical distance weighs more, so that a label in the same row wins over a nearer one in another.
-        return label.region is not box.region, abs(label.center_y - box.center_y) + (
-            box.left - label.left
-        ) / 10
+    def measure_distance(label: TextBox) -> float:
+        return abs(label.center_y - box.center_y) + HORIZONTAL_DISTANCE_WEIGHT * (box.left - label.left)
 
     labels_at_left = [
         label

@@ -14,9 +14,8 @@ from tsideb.extraction.fields.screen_amount import find_screen_amount
 from tsideb.extraction.fields.times import find_time
 from tsideb.extraction.layout import Page
 from tsideb.extraction.schemas import PaymentState, ReceiptKind
-from tsideb.extraction.system_text import remove_system_text
+from tsideb.extraction.system_text import remove_asides, remove_system_text
 from tsideb.extraction.text_boxes import TextRegion, get_lowest_score
-from tsideb.extraction.vocabulary import KEYWORDS, has_keyword
 
 CERTAIN_CONFIDENCE = 0.7
 CERTAIN_SCORE = 0.97
@@ -52,7 +51,7 @@ class FieldCandidates:
 def extract_fields(page: Page, today: date) -> FieldCandidates:
     if classify_receipt(page) == "paper":
         return _extract_bill_fields(page, today)
-    return _extract_screen_fields(remove_system_text(page), today)
+    return _extract_screen_fields(remove_asides(remove_system_text(page)), today)
 
 
 def _extract_bill_fields(page: Page, today: date) -> FieldCandidates:
@@ -62,7 +61,6 @@ def _extract_bill_fields(page: Page, today: date) -> FieldCandidates:
 
 
 def _extract_screen_fields(page: Page, today: date) -> FieldCandidates:
-    page = Page([[box for box in row if not has_keyword(box.text, KEYWORDS["aside"])] for row in page.rows])
     entries = find_entries(page)
     timestamp = _find_timestamp(entries, today)
     references = find_screen_references(entries, [candidate.value for candidate in timestamp["date"]])
@@ -74,7 +72,7 @@ def _extract_screen_fields(page: Page, today: date) -> FieldCandidates:
         "payee_name": find_party_name(entries, "payee") or find_heading_name(entries),
     }
     amounts = find_screen_amount(entries, page.line_height)
-    return FieldCandidates("screenshot", find_payment_state(entries), amounts, texts)
+    return FieldCandidates("screenshot", find_payment_state(page, entries), amounts, texts)
 
 
 def _find_timestamp(entries: list[Entry], today: date) -> TextCandidates:

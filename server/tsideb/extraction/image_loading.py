@@ -29,7 +29,7 @@ def load_image(data: bytes) -> Image.Image:
     try:
         ImageOps.exif_transpose(image, in_place=True)
         return _convert_to_rgb(image)
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, IndexError) as error:
         raise InvalidImageError(f"image data cannot be decoded: {error}") from error
 
 

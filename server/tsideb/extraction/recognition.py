@@ -1,6 +1,7 @@
 """Reads the detected lines: those that matter once, and doubtful ones again."""
 
 from dataclasses import replace
+from itertools import accumulate
 from statistics import median
 
 import numpy as np
@@ -16,6 +17,7 @@ from tsideb.extraction.text_boxes import Reading, TextRegion, get_lowest_score
 UNREAD = Reading("", ())
 MAX_LINE_COUNT = 300
 # A cost is a sum of aspect ratios, to which recognition time is proportional.
+MAX_PAGE_COST = 1200
 DENSE_PAGE_COST = 125
 SECOND_READ_COST = 30
 MIN_DEFERRED_ASPECT_RATIO = 6
@@ -38,7 +40,7 @@ def recognize_text(pixels: MatLike) -> list[TextRegion]:
     description or a greeting; read_deferred_regions reads it on demand.
     """
     regions = [TextRegion(tuple(map(tuple, line.tolist())), UNREAD) for line in detect_text(pixels)]
-    regions = sorted(regions, key=lambda region: -region.height)[:MAX_LINE_COUNT]
+    regions = _keep_largest_regions(regions)
     selected = set(regions)
     if _is_dense(regions):
         lone_regions = [row[0].region for row in group_rows(regions) if len(row) == 1]
@@ -73,6 +75,13 @@ def reread_doubtful_regions(
             selected.add(region)
             remaining_cost -= region.aspect_ratio
     return [_reread_region(pixels, region) if region in selected else region for region in regions]
+
+
+def _keep_largest_regions(regions: list[TextRegion]) -> list[TextRegion]:
+    """Bound the time spent on an image with far more text than a receipt has."""
+    regions = sorted(regions, key=lambda region: -region.height)[:MAX_LINE_COUNT]
+    costs = accumulate(region.aspect_ratio for region in regions)
+    return [region for region, cost in zip(regions, costs, strict=True) if cost <= MAX_PAGE_COST]
 
 
 def _is_dense(regions: list[TextRegion]) -> bool:

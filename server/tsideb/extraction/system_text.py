@@ -1,14 +1,17 @@
-"""Removes the text that the phone draws over a payment screen."""
+"""Removes the text of a screen that is not about the payment."""
 
 import re
 from itertools import pairwise
 
 from tsideb.extraction.layout import Page, Row, join_text
+from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, has_keyword
 
 STATUS_BAR_PATTERN = re.compile(r"\d:\d\d|\d ?%|\b[345]G\b|LTE|[KM]B/s", re.IGNORECASE)
 DATE_PATTERN = re.compile(r"\d[/.-]\d+[/.-]\d|20\d\d|\d [JFMASOND][a-z]{2}|[JFMASOND][a-z]{2} \d|Time|Today")
 NOTIFICATION_HEADER_PATTERN = re.compile(r"(?<!pay )(?:\bnow|\b\d+ ?m(?:ins?)? ago)\W*$", re.IGNORECASE)
+CLAUSE_BOUNDARY_PATTERN = re.compile(r"(?<=[A-Za-z]{4}[.,!])")
+CONTENT_KEYWORDS = KEYWORDS["screen"] + KEYWORDS["failed"] + KEYWORDS["pending"]
 STATUS_BAR_ROW_COUNT = 2
 MAX_NOTIFICATION_ROW_COUNT = 3
 MAX_NOTIFICATION_LINE_PITCH = 1.5
@@ -24,8 +27,22 @@ def remove_system_text(page: Page) -> Page:
     return Page(rows[_count_notification_rows(rows) :])
 
 
+def remove_asides(page: Page) -> Page:
+    """Return `page` without advertisements and help text."""
+    rows = [[_truncate_at_aside(box) for box in row] for row in page.rows]
+    return Page([[box for box in row if box.text] for row in rows])
+
+
+def _truncate_at_aside(box: TextBox) -> TextBox:
+    """Keep "Payment failed." of "Payment failed. If debited, ..."."""
+    for clause in CLAUSE_BOUNDARY_PATTERN.split(box.text):
+        if has_keyword(clause, KEYWORDS["aside"]):
+            return box.slice_text(0, box.text.index(clause))
+    return box
+
+
 def _is_status_bar(text: str) -> bool:
-    is_content = DATE_PATTERN.search(text) or has_keyword(text, KEYWORDS["screen"])
+    is_content = DATE_PATTERN.search(text) or has_keyword(text, CONTENT_KEYWORDS)
     return bool(STATUS_BAR_PATTERN.search(text)) and not is_content
 
 

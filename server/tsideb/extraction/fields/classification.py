@@ -7,14 +7,6 @@ from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, count_keywords, has_keyword
 
 SCREEN_STATE_BONUS = 2
-# In order of precedence: any sign of failure outweighs a word of success.
-STATE_BY_KEYWORD_GROUP: dict[str, PaymentState] = {
-    "failed": "failed",
-    "pending": "pending",
-    "success": "success",
-    "implied_pending": "pending",
-    "implied_success": "success",
-}
 
 
 def classify_receipt(page: Page) -> ReceiptKind:
@@ -25,11 +17,20 @@ def classify_receipt(page: Page) -> ReceiptKind:
     return "paper" if count_keywords(text, KEYWORDS["bill"]) > screen_score else "screenshot"
 
 
-def find_payment_state(entries: list[Entry]) -> PaymentState | None:
-    text = join_text([box for entry in entries for box in _list_state_boxes(entry)])
-    return next(
-        (state for group, state in STATE_BY_KEYWORD_GROUP.items() if has_keyword(text, KEYWORDS[group])), None
-    )
+def find_payment_state(page: Page, entries: list[Entry]) -> PaymentState | None:
+    """The first rule that matches wins. Only a named success outweighs "failed" in a remark or a name."""
+    full_text = join_text(page.boxes)
+    state_text = join_text([box for entry in entries for box in _list_state_boxes(entry)])
+    rules: list[tuple[PaymentState, str, str]] = [
+        ("failed", state_text, "failed"),
+        ("pending", state_text, "pending"),
+        ("success", state_text, "success"),
+        ("failed", full_text, "failed"),
+        ("pending", full_text, "pending"),
+        ("pending", state_text, "implied_pending"),
+        ("success", state_text, "implied_success"),
+    ]
+    return next((state for state, text, group in rules if has_keyword(text, KEYWORDS[group])), None)
 
 
 def find_bill_state(page: Page) -> PaymentState | None:

@@ -16,7 +16,7 @@ AMOUNT_PATTERN = re.compile(
     )
     (?P<number>
         # Commas and points are confused, so the digit count after a separator decides its meaning.
-        (?P<whole> [1-9]\d{{0,2}} (?: (?:,\s?|\.) \d{{2,3}} )*? (?:,\s?|\.) \d{{3}} | \d{{1,8}} )
+        (?P<whole> [1-9]\d{{0,2}} (?: (?:,\s?|\.) \d{{2,3}} ){{0,2}}? (?:,\s?|\.) \d{{3}} | \d{{1,8}} )
         (?: (?: [.,] | \s\. | \.\s(?=\d\d) | \s(?=\d\d$) ) (?P<fraction>\d{{1,2}}) )?
     )
     (?! \d | [.,:/-]\d | \s?% | @ | [x*]{{2}} )
@@ -32,6 +32,7 @@ TENS_WORDS = "twenty thirty forty fifty sixty seventy eighty ninety"
 NUMBER_BY_WORD = {word: index + 1 for index, word in enumerate(UNIT_WORDS.split())} | {
     word: 10 * (index + 2) for index, word in enumerate(TENS_WORDS.split())
 }
+MAX_AMOUNT_IN_WORDS = 999_999_999
 SCALE_BY_WORD = {"thousand": 1_000, "lakh": 100_000, "crore": 10_000_000}
 NUMBER_WORD_PATTERN = re.compile(
     "|".join(sorted([*NUMBER_BY_WORD, *SCALE_BY_WORD, "hundred"], key=len, reverse=True))
@@ -70,4 +71,4 @@ def parse_amount_in_words(text: str) -> int | None:
             total, group = total + group * SCALE_BY_WORD[word], 0
         else:
             group = group * 100 if word == "hundred" else group + NUMBER_BY_WORD[word]
-    return (total + group) * 100 or None
+    return (total + group) * 100 if 0 < total + group <= MAX_AMOUNT_IN_WORDS else None

@@ -9,18 +9,28 @@ from tsideb.extraction.fields.digits import LOOK_ALIKE_DIGITS
 from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, VOCABULARY, Role, has_keyword
 
-# Digits before an @ belong to a UPI address, and a phone number has 8 or 10 digits after its country code.
+# The last group of digits, unless it is part of a UPI address.
+ACCOUNT_END = r"(?![\w*]|[\s-]+[X*\d]{2}|\S*\s?@)"
 ACCOUNT_PATTERN = re.compile(
     r"""
-    (?: (?:[Xx]{2}|\dX|\*|\.{3}) [\s-]* | (?i:ending(?:\sin|\swith)?|bank|ltd\.?) [\s(-]+
-        | (?<![\w+]) (?=\d{9}\b|\d{11,18}\b) (?!91[6-9]\d{9}\b|975\d{8}\b) )
-    (?P<digits> [\dOIl]*\d[\dOIl]* ) (?! [\w*] | [\s-]+[X*\d]{2} | \S*\s?@ )
-    """,
+    (?:
+        (?: [Xx]{2} | \dX | \* | \.{3} ) [\s-]*  # a mask
+        | (?i: ending (?:\sin|\swith)? | bank | ltd\.? ) [\s(-]+
+        | (?<![\w+]) (?= \d{9}\b | \d{11,18}\b ) (?! 91[6-9]\d{9}\b | 975\d{8}\b )  # not a phone number
+    )
+    (?P<digits> [\dOIl]* \d [\dOIl]* )
+    """
+    + ACCOUNT_END,
     re.VERBOSE,
 )
-LABELLED_ACCOUNT_PATTERN = re.compile(r"(?P<digits>\d{2,})(?![\w*]|[\s-]+[X*\d]{2}|\S*\s?@)")
+LABELLED_ACCOUNT_PATTERN = re.compile(r"(?P<digits>\d{2,})" + ACCOUNT_END)
 NAME_PATTERN = re.compile(
-    r"(?:^|(?<=[,-] )|(?<=,)|(?<=\d ))(?:M/[sS]\.? ?)?+(?P<name>(?:\d{1,2} )?[A-Za-z][A-Za-z.&' ]+)(?![\w@/])"
+    r"""
+    (?: ^ | (?<=,) | (?<=[\d,-]\s) )  # at the start, or after an account number
+    (?: M/[sS]\.?\s? )?+
+    (?P<name> (?:\d{1,2}\s)? [A-Za-z] [A-Za-z.&'\s]+ ) (?![\w@/])
+    """,
+    re.VERBOSE,
 )
 NAME_END_PATTERN = re.compile(r" (?:with|on|via|at|is|was|has|for)\b.*|[. ]+$")
 ADDRESS_PATTERN = re.compile(r"\S*\s?@.*|\S*[X*x]{3}\S*")

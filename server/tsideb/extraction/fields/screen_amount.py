@@ -22,7 +22,8 @@ WORDS_EVIDENCE = 0.5
 SOLE_AMOUNT_EVIDENCE = 0.25
 RELATIVE_HEIGHTS = (1.15, 2.0)
 HEIGHT_EVIDENCES = (0.0, 0.75)
-RUPEE_LOOK_ALIKES = "23789"
+MAX_CURRENCY_LENGTH = 4
+MISREAD_RUPEE_PATTERN = re.compile(r"[23789][1-9]")
 MIN_LEADING_DIGIT_SCORE = 0.75
 
 
@@ -61,16 +62,22 @@ def _compute_evidence(amount: Amount, box: TextBox, role: Role | None, line_heig
         evidence = add_evidence(evidence, CURRENCY_EVIDENCE)
     if re.search(r"[.,]", amount.box.text):
         evidence = add_evidence(evidence, SEPARATOR_EVIDENCE)
-    other_characters = re.findall(r"[A-Za-z\d*]", box.text.replace(amount.box.text, "", 1))
-    if len(other_characters) <= (4 if amount.has_currency else 1) and "*" not in other_characters:
+    if _is_alone_in_box(amount, box):
         height_evidence = float(np.interp(box.height / line_height, RELATIVE_HEIGHTS, HEIGHT_EVIDENCES))
         evidence = add_evidence(evidence, add_evidence(OWN_LINE_EVIDENCE, height_evidence))
     return evidence
 
 
+def _is_alone_in_box(amount: Amount, box: TextBox) -> bool:
+    """Allow a currency, or one character that may be a misread rupee sign, but no account mask."""
+    other_characters = re.findall(r"[A-Za-z\d*]", box.text.replace(amount.box.text, "", 1))
+    max_length = MAX_CURRENCY_LENGTH if amount.has_currency else 1
+    return len(other_characters) <= max_length and "*" not in other_characters
+
+
 def _drop_misread_rupee_sign(candidate: Candidate[int]) -> Iterator[Candidate[int]]:
     """Yield a rival without the leading digit, where that digit may be a rupee sign."""
     box = candidate.box
-    if box.text[0] in RUPEE_LOOK_ALIKES and box.scores[0] < MIN_LEADING_DIGIT_SCORE and box.text[1:2] > "0":
+    if MISREAD_RUPEE_PATTERN.match(box.text) and box.scores[0] < MIN_LEADING_DIGIT_SCORE:
         for amount in find_amounts(box.slice_text(1)):
             yield replace(candidate, value=amount.chhertum, box=amount.box)
