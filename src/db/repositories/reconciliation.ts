@@ -20,7 +20,7 @@ import { getDefaultCategory } from './categories';
 import { getShop } from './shop';
 import { createTransaction } from './transactions';
 
-export interface CreditLink {
+interface CreditLink {
   credit: BankCredit;
   payment: Pick<Transaction, 'id'>;
 }
