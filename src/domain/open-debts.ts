@@ -1,4 +1,4 @@
-import { addToDate, type LocalDate, toLocalDate } from './dates';
+import { DAY_MS, type LocalDate, toLocalDate } from './dates';
 import type { Customer, Transaction } from './records';
 
 export const DEFAULT_PAYMENT_TERM_DAYS = 30;
@@ -18,7 +18,7 @@ export function getDefaultDueDate(
   customer: Pick<Customer, 'paymentTermDays'>,
   occurredAt: number,
 ): LocalDate {
-  return addToDate(toLocalDate(occurredAt), customer.paymentTermDays ?? DEFAULT_PAYMENT_TERM_DAYS);
+  return toLocalDate(occurredAt + (customer.paymentTermDays ?? DEFAULT_PAYMENT_TERM_DAYS) * DAY_MS);
 }
 
 /**

@@ -31,7 +31,9 @@ export function useCreateCustomer(
     const context = getContext();
     const duplicate = findLikelyDuplicate(context, fields);
     // The second of a double tap finds the customer that the first one saved.
-    if (duplicate && Math.abs(context.now - duplicate.createdAt) < DOUBLE_TAP_WINDOW_MS) return;
+    const isDoubleTap =
+      duplicate?.name === fields.name && Math.abs(context.now - duplicate.createdAt) < DOUBLE_TAP_WINDOW_MS;
+    if (isDoubleTap) return;
     if (duplicate === null || (await confirmDuplicate(duplicate))) saveCustomer(fields);
   };
 }
