@@ -9,7 +9,7 @@ import { createStyles } from '@/hooks/use-theme';
 
 import { Swatch } from './swatch';
 
-export interface BarSegment {
+interface BarSegment {
   label: string;
   amount: number;
   /** One of the theme's `chartColors` or `colors`. */

@@ -93,6 +93,7 @@ CREATE TABLE `daily_totals` (
 	PRIMARY KEY(`date`, `kind`, `method`, `category`)
 );
 --> statement-breakpoint
+CREATE INDEX `daily_totals_by_kind` ON `daily_totals` (`kind`,`date`,`category`,`amount`);--> statement-breakpoint
 CREATE TABLE `open_debts` (
 	`customer_id` text NOT NULL,
 	`transaction_id` text,

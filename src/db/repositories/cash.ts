@@ -1,11 +1,11 @@
-import { and, desc, eq, gte, isNull } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNull } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import { type LocalDate, moveToDate, toTimestamp } from '@/domain/dates';
 import { getCashEffect } from '@/domain/effects';
 import { assertValidAmount } from '@/domain/money';
 import { assertOwner } from '@/domain/permissions';
-import type { CashMovement } from '@/domain/records';
+import { type CashMovement, TRANSACTION_KINDS } from '@/domain/records';
 
 import { sumOrZero } from '../aggregates';
 import type { ReadContext, WriteContext } from '../context';
@@ -56,10 +56,12 @@ export interface NewCashTransfer {
 }
 
 function listCashFlows(database: Database, startDate: LocalDate | null): CashLine[] {
+  // Without the list of kinds, SQLite would scan all dates of `daily_totals_by_kind`.
+  const isCashTotal = and(inArray(dailyTotals.kind, TRANSACTION_KINDS), eq(dailyTotals.method, 'cash'));
   const entryTotals = database
     .select({ kind: dailyTotals.kind, amount: sumOrZero(dailyTotals.amount) })
     .from(dailyTotals)
-    .where(and(eq(dailyTotals.method, 'cash'), startDate ? gte(dailyTotals.date, startDate) : undefined))
+    .where(and(isCashTotal, startDate ? gte(dailyTotals.date, startDate) : undefined))
     .groupBy(dailyTotals.kind)
     .all()
     .map((total) => ({ ...total, amount: getCashEffect({ ...total, method: 'cash' }) }));

@@ -35,7 +35,7 @@ beforeEach(async () => {
     [
       buildTransaction({
         id: 'itemized',
-        items: [buildLineItem({ name: 'Red rice' }), buildLineItem({ name: 'ཨེ་མ' })],
+        items: [buildLineItem({ name: 'Red rice "A"' }), buildLineItem({ name: 'ཨེ་མ' })],
       }),
       buildTransaction({ id: 'credit', kind: 'credit_sale', customerId: customer.id, billNumber: 'A-0042' }),
       buildTransaction({ id: 'expense', kind: 'expense', note: 'Taxi, 10% extra', createdBy: STAFF.id }),
@@ -58,6 +58,7 @@ test.each<[EntryFilter, string[]]>([
   [{ voided: 'only' }, ['voided']],
   [{ voided: 'hidden', method: 'bank' }, []],
   [{ search: ' RICE ' }, ['itemized']],
+  [{ search: '"a"' }, ['itemized']],
   [{ search: 'ཨེ' }, ['itemized']],
   [{ search: 'dechen' }, ['credit']],
   [{ search: 'a-0042' }, ['credit']],

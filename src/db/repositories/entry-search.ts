@@ -19,7 +19,7 @@ import { customers, dailySearchTerms, dailyTotals, transactions } from '../schem
 import { type Entry, listEntries } from './entries';
 
 /** Bounds the work of one page, which can therefore be short or empty and still have a `nextCursor`. */
-const MAX_PAGE_DATE_COUNT = 10;
+const MAX_PAGE_DATE_COUNT = 7;
 /** A name that this many customers share occurs on most dates, so it is not worth excluding any. */
 const COMMON_NAME_CUSTOMER_COUNT = 100;
 
@@ -39,13 +39,22 @@ function matchesClassification(
   );
 }
 
+/** The test of the raw JSON comes first, because it spares parsing the items of most rows. */
+function hasItemNamed(search: string): SQL | undefined {
+  const { items } = transactions;
+  return and(
+    containsText(items, JSON.stringify(search).slice(1, -1)),
+    sql`exists (select 1 from json_each(${items}) where ${containsText(sql`value ->> '$.name'`, search)})`,
+  );
+}
+
 function matchesSearch(search: string): SQL | undefined {
-  const { category, note, reference, billNumber, items } = transactions;
+  const { category, note, reference, billNumber } = transactions;
   const amount = parseAmount(search);
   return or(
     amount === null ? undefined : eq(transactions.amount, amount),
     ...[category, note, reference, billNumber, customers.name].map((column) => containsText(column, search)),
-    sql`exists (select 1 from json_each(${items}) where ${containsText(sql`value ->> '$.name'`, search)})`,
+    hasItemNamed(search),
   );
 }
 

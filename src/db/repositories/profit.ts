@@ -1,5 +1,5 @@
-import { desc, inArray, type SQL, sql } from 'drizzle-orm';
-import { groupBy, sumBy } from 'es-toolkit';
+import { and, desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { groupBy, pick } from 'es-toolkit';
 
 import { type DateRange, type LocalDate, toLocalDate } from '@/domain/dates';
 import { isExpenseKind, isRevenueKind } from '@/domain/effects';
@@ -42,14 +42,12 @@ export interface ProfitReport extends ProfitBreakdown {
   comparison: { range: DateRange; totals: ProfitTotals };
 }
 
-function sumKinds(isIncluded: (kind: TransactionKind) => boolean): SQL<number> {
-  return sumOrZero(
-    sql`iif(${inArray(dailyTotals.kind, TRANSACTION_KINDS.filter(isIncluded))}, ${dailyTotals.amount}, 0)`,
-  );
-}
+const PROFIT_KINDS = TRANSACTION_KINDS.filter((kind) => isRevenueKind(kind) || isExpenseKind(kind));
 
-const SIDE_SUMS = { revenue: sumKinds(isRevenueKind), expenses: sumKinds(isExpenseKind) };
-const NO_AMOUNTS = { revenue: 0, expenses: 0 };
+/** Listing the kinds lets each query read only the covering index `daily_totals_by_kind`. */
+function isProfitTotalIn(context: ReadContext, range: DateRange): SQL | undefined {
+  return and(inArray(dailyTotals.kind, PROFIT_KINDS), isVisibleTotalIn(context, range));
+}
 
 function toProfitTotals({ revenue, expenses }: Record<ProfitSide, number>): ProfitTotals {
   return { revenue, expenses, profit: revenue - expenses };
@@ -62,24 +60,26 @@ function sumByCategory(context: ReadContext, range: DateRange): CategoryTotal[] 
   return context.database
     .select({ kind, category, amount })
     .from(dailyTotals)
-    .where(isVisibleTotalIn(context, range))
+    .where(isProfitTotalIn(context, range))
     .groupBy(category, kind)
     .orderBy(desc(amount), category)
     .all();
 }
 
 function sumByBar(context: ReadContext, { unit, range, barDates }: ChartAxis): ProfitBreakdown['bars'] {
-  const days = context.database
-    .select({ date: dailyTotals.date, ...SIDE_SUMS })
+  const { kind, date, amount } = dailyTotals;
+  const totals = context.database
+    .select({ kind, date, amount: sumOrZero(amount) })
     .from(dailyTotals)
-    .where(isVisibleTotalIn(context, range))
-    .groupBy(dailyTotals.date)
+    .where(isProfitTotalIn(context, range))
+    .groupBy(kind, date)
     .all();
-  const daysByBarDate = groupBy(days, ({ date }) => (unit === 'day' ? date : date.replace(/\d\d$/, '01')));
-  return barDates.map((date) => ({
-    date,
-    revenue: sumBy(daysByBarDate[date] ?? [], (day) => day.revenue),
-    expenses: sumBy(daysByBarDate[date] ?? [], (day) => day.expenses),
+  const totalsByBarDate = groupBy(totals, (total) =>
+    unit === 'day' ? total.date : total.date.replace(/\d\d$/, '01'),
+  );
+  return barDates.map((barDate) => ({
+    date: barDate,
+    ...pick(sumKindTotals(totalsByBarDate[barDate] ?? []), PROFIT_SIDES),
   }));
 }
 
@@ -102,10 +102,11 @@ export function getProfitBreakdown(context: ReadContext, period: ReportPeriod): 
 export function getProfitReport(context: ReadContext, period: ReportPeriod): ProfitReport {
   const breakdown = getProfitBreakdown(context, period);
   const range = getComparisonRange(period, toLocalDate(context.now));
-  const sums = context.database
-    .select(SIDE_SUMS)
+  const totals = context.database
+    .select({ kind: dailyTotals.kind, amount: sumOrZero(dailyTotals.amount) })
     .from(dailyTotals)
-    .where(isVisibleTotalIn(context, range))
-    .get();
-  return { ...breakdown, comparison: { range, totals: toProfitTotals(sums ?? NO_AMOUNTS) } };
+    .where(isProfitTotalIn(context, range))
+    .groupBy(dailyTotals.kind)
+    .all();
+  return { ...breakdown, comparison: { range, totals: toProfitTotals(sumKindTotals(totals)) } };
 }

@@ -10,7 +10,7 @@ import type { ReadContext } from '../context';
 import { dailyTotals } from '../schema';
 import { getCashOnHand, getCreditOutstanding } from './balances';
 
-export interface MethodTotal {
+interface MethodTotal {
   kind: TransactionKind;
   method: PaymentMethod;
   amount: number;

@@ -14,7 +14,10 @@ export const dailyTotals = sqliteTable(
     amount: integer().notNull(),
     entryCount: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.date, table.kind, table.method, table.category] })],
+  (table) => [
+    primaryKey({ columns: [table.date, table.kind, table.method, table.category] }),
+    index('daily_totals_by_kind').on(table.kind, table.date, table.category, table.amount),
+  ],
 );
 
 /** Non-voided sales, summed by Thimphu date for each item, worker and customer. */
