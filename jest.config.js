@@ -7,8 +7,11 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/platform/native/*.test.ts', '**/*.test.tsx'],
-    moduleNameMapper,
+    // The build of uuid that React Native resolves is an ES module, which Jest does not load.
+    moduleNameMapper: { ...moduleNameMapper, '^uuid$': require.resolve('uuid') },
     clearMocks: true,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/dev/testing/native-mocks.js'],
   };
 }
 
