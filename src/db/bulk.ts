@@ -11,6 +11,11 @@ export function isAmong(column: SQLiteColumn, values: (string | number)[]): SQL 
  * SQLite needs the WHERE before an ON CONFLICT.
  */
 export function selectRows<Table extends SQLiteTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
-  const values = Object.keys(getTableColumns(table)).map((key) => `value ->> '$.${key}'`);
-  return sql`select ${sql.raw(values.join(', '))} from json_each(${JSON.stringify(rows)}) where true`;
+  const keys = Object.keys(getTableColumns(table));
+  // Arrays are shorter than objects, and spare SQLite a search by key for each value.
+  const json = JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
+  const values = keys.map((_, index) => `value ->> '$[${index}]'`);
+  // Materialized, so that each row is parsed once rather than once a column.
+  return sql`with parsed_rows as materialized (select jsonb(value) as value from json_each(${json}))
+    select ${sql.raw(values.join(', '))} from parsed_rows where true`;
 }
