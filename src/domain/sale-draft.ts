@@ -33,7 +33,7 @@ export interface Payment {
   amount: number;
 }
 
-export type SaleErrorCode =
+type SaleErrorCode =
   | 'amountRequired'
   | 'amountTooLarge'
   | 'tooManyLines'
