@@ -1,11 +1,12 @@
 import '@dev/register-sql-imports';
 
 import { runSimulation } from '@dev/simulation/run-simulation';
+import { getStackConfig } from '@dev/stack/config';
 
-import { apiUrl, expect, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 for (const seed of [1, 2, 3, 4, 5]) {
   test(`three devices end with the server's books after random faults, with seed ${seed}`, async () => {
-    expect(await runSimulation(apiUrl, seed)).toBeGreaterThan(0);
+    expect(await runSimulation(getStackConfig('e2e'), seed)).toBeGreaterThan(0);
   });
 }

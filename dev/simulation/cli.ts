@@ -21,12 +21,12 @@ runScript(async () => {
   });
   const count = parsePositiveInteger('--count', values.count);
   const firstSeed = parsePositiveInteger('--first-seed', values['first-seed']);
-  const { apiUrl } = getStackConfig('e2e');
+  const stack = getStackConfig('e2e');
   const failedSeeds: number[] = [];
 
   async function runSeed(seed: number): Promise<number> {
     if (seed % PROGRESS_INTERVAL === 0) console.log(`Running seed ${seed}`);
-    return runSimulation(apiUrl, seed).catch((error: unknown) => {
+    return runSimulation(stack, seed).catch((error: unknown) => {
       console.error(`Seed ${seed} failed:`, error instanceof Error ? error.stack : error);
       failedSeeds.push(seed);
       return 0;

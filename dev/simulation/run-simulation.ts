@@ -8,12 +8,15 @@ import { listImageUploads } from '@/db/repositories/image-uploads';
 
 import { buildCustomer, buildPayable, buildTransaction } from '../factories';
 import { createShop, type ShopClient } from '../seed/shop-client';
+import type { StackConfig } from '../stack/config';
 import type { SyncingDevice } from '../testing/syncing-device';
+import { runThenRestoreBackup } from './business-backup';
 import { assertConsistentBooks, assertNothingLost, assertSameBooks } from './invariants';
 import { SimulatedDevice, type SimulatedShop } from './simulated-device';
 
 const DEVICE_COUNT = 3;
-const STEPS_PER_DEVICE = 8;
+const STEPS_PER_PHASE = 4;
+const SEEDS_PER_SERVER_RESTORE = 5;
 const MAX_SYNC_ROUNDS = 10;
 
 /** Starts with a customer and an expense on credit, which all devices can then change. */
@@ -60,22 +63,29 @@ async function syncUntilConverged(client: ShopClient, devices: SyncingDevice[]):
 }
 
 async function runSteps(simulatedDevice: SimulatedDevice): Promise<void> {
-  for (let step = 0; step < STEPS_PER_DEVICE; step += 1) await simulatedDevice.runStep();
+  for (let step = 0; step < STEPS_PER_PHASE; step += 1) await simulatedDevice.runStep();
+}
+
+async function runPhase(simulatedDevices: SimulatedDevice[]): Promise<void> {
+  await Promise.all(simulatedDevices.map(runSteps));
 }
 
 /**
- * Runs three devices of a new business against the API at `apiUrl`, and throws if an invariant fails.
+ * Runs three devices of a new business against the API of `stack`, and throws if an invariant fails.
  * `seed` fixes their random numbers but not their timing. Returns the number of record versions that they saved.
  */
-export async function runSimulation(apiUrl: string, seed: number): Promise<number> {
-  const shop = await createSimulatedShop(apiUrl);
+export async function runSimulation(stack: StackConfig, seed: number): Promise<number> {
+  const shop = await createSimulatedShop(stack.apiUrl);
   const simulatedDevices = await Promise.all(
     range(DEVICE_COUNT).map((index) => SimulatedDevice.create(shop, seed * DEVICE_COUNT + index)),
   );
   const devices = simulatedDevices.map(({ device }) => device);
   try {
     await Promise.all(simulatedDevices.map((device) => device.signInAndEnableFaults()));
-    await Promise.all(simulatedDevices.map(runSteps));
+    await runPhase(simulatedDevices);
+    if (seed % SEEDS_PER_SERVER_RESTORE === 0)
+      await runThenRestoreBackup(stack.databaseUrl, shop.client.businessId, () => runPhase(simulatedDevices));
+    await runPhase(simulatedDevices);
     await syncUntilConverged(shop.client, devices);
 
     const serverRecords = await shop.client.pullAllChanges();

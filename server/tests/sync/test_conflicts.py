@@ -95,6 +95,12 @@ def test_fast_clock_keeps_the_order_of_its_own_edits(device):
     assert device.pull_records("transaction")[0]["amount"] == 200
 
 
+def test_staff_sale_from_a_fast_clock_is_not_rejected_when_queued_again(device, staff_id):
+    sale = build_transaction(updatedAt=NOW + DAY_MS, createdBy=staff_id)
+
+    assert device.push_records("transaction", sale, sale, actor_id=staff_id) == ["applied", "superseded"]
+
+
 def test_record_from_a_slow_clock_is_pulled_after_a_newer_cursor(shop):
     shop.device.push_records("transaction", build_transaction())
     cursor = shop.device.get_cursor()

@@ -10,7 +10,7 @@ from tsideb.receipts.records import ReceiptRecord
 from tsideb.schemas import Record
 from tsideb.sync.changes import ChangeSet
 from tsideb.sync.conflicts import resolve_conflict
-from tsideb.sync.permissions import is_push_allowed, keep_owner_fields
+from tsideb.sync.permissions import is_push_allowed, keep_owner_fields, list_changed_fields
 from tsideb.sync.references import list_foreign_keys, list_prefetch_keys, parse_invalid_key
 from tsideb.sync.schemas import InvalidEnvelope, PushEnvelope, PushItem, PushOutcome, RejectionCode
 from tsideb.sync.working_set import RecordKey, WorkingSet
@@ -53,7 +53,9 @@ class PushBatch:
         if actor is not None and stored is not None and not actor.is_active_owner:
             record = keep_owner_fields(stored, record)
         if actor is None or not is_push_allowed(actor, stored, record, self._working_set):
-            return RejectionCode.FORBIDDEN
+            # A record whose future updatedAt was clamped looks like an edit when it is queued again.
+            is_repeat = stored is not None and not list_changed_fields(stored, record)
+            return PushOutcome.SUPERSEDED if is_repeat else RejectionCode.FORBIDDEN
         if not all(map(self._working_set.has_record, list_foreign_keys(record))):
             return RejectionCode.UNKNOWN_REFERENCE
         self._working_set.save_record(key, self._apply_business_rules(stored, record))

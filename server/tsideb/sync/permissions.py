@@ -38,7 +38,7 @@ def keep_owner_fields(stored: Record, pushed: Record) -> Record:
     An offline device pushes the whole record, with values that an owner may have changed meanwhile.
     An edit of nothing but such fields is returned unchanged, and is then forbidden.
     """
-    changed_fields = _list_changed_fields(stored, pushed)
+    changed_fields = list_changed_fields(stored, pushed)
     match stored, pushed:
         case CustomerRecord(), CustomerRecord():
             owner_fields = changed_fields - STAFF_CUSTOMER_FIELDS
@@ -54,7 +54,7 @@ def keep_owner_fields(stored: Record, pushed: Record) -> Record:
 def _is_allowed_for_owner(stored: Record | None, pushed: Record) -> bool:
     match pushed:
         case BusinessRecord():
-            return stored is not None and _list_changed_fields(stored, pushed) <= EDITABLE_BUSINESS_FIELDS
+            return stored is not None and list_changed_fields(stored, pushed) <= EDITABLE_BUSINESS_FIELDS
         case SettingsRecord():
             return stored is not None
         case AuditEntryRecord():
@@ -83,11 +83,11 @@ def _can_staff_create(actor_id: UUID, record: Record, working_set: WorkingSet) -
 def _can_staff_edit(stored: Record, pushed: Record) -> bool:
     match pushed:
         case CustomerRecord():
-            return _list_changed_fields(stored, pushed) <= STAFF_CUSTOMER_FIELDS
+            return list_changed_fields(stored, pushed) <= STAFF_CUSTOMER_FIELDS
         case ReceiptRecord():
-            return OWNER_RECEIPT_FIELDS.isdisjoint(_list_changed_fields(stored, pushed))
+            return OWNER_RECEIPT_FIELDS.isdisjoint(list_changed_fields(stored, pushed))
     return False
 
 
-def _list_changed_fields(stored: Record, pushed: Record) -> set[str]:
+def list_changed_fields(stored: Record, pushed: Record) -> set[str]:
     return {name for name, value in pushed if value != getattr(stored, name)} - {"updated_at"}

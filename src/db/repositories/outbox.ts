@@ -65,11 +65,22 @@ export function requeueRejectedEntries(database: Database): void {
   requeueEntries(database, database.delete(outbox).where(isNotNull(outbox.rejectionCode)).returning().all());
 }
 
-/** Queues `payloads` first, then every pending or rejected entry again, because those may refer to them. */
+function getRecordKey({ entity, data }: OutboxPayload): string {
+  return `${entity}:${data.id}`;
+}
+
+/**
+ * Queues `payloads` first, then the pending and rejected entries again, because those may refer to them.
+ * Each payload replaces the entries for its own and earlier versions of its record.
+ */
 export function prependRecords(database: Database, origin: EntryOrigin, payloads: OutboxPayload[]): void {
   const entries = database.delete(outbox).returning().all();
+  const payloadByKey = keyBy(payloads, getRecordKey);
+  const remainingEntries = entries.filter(
+    ({ payload }) => payload.data.updatedAt > (payloadByKey[getRecordKey(payload)]?.data.updatedAt ?? 0),
+  );
   enqueueRecords(database, origin, payloads);
-  requeueEntries(database, entries);
+  requeueEntries(database, remainingEntries);
 }
 
 /** Counts user actions, so that a sale with its audit entry, or a receipt with its photo, counts once. */
