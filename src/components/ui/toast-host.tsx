@@ -65,7 +65,6 @@ export function ToastHost(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   card: {
     minHeight: TOUCH_TARGET + SPACING.xs,
-    columnGap: SPACING.sm,
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
@@ -74,5 +73,5 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: SHADOW.large,
   },
   actionLine: { width: '100%', marginTop: -SPACING.md },
-  message: { paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+  message: { marginLeft: SPACING.sm, paddingVertical: SPACING.md, paddingRight: SPACING.sm },
 }));
