@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { PinResult } from '@/domain/pin';
 import type { StaffMember } from '@/domain/records';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useDeviceState, useRuntime } from '@/hooks/use-runtime';
 import { checkPin, getLockoutRemainingMs } from '@/runtime/pin-check';
 
 import { PinPad, type PinPadProps } from './pin-pad';
@@ -15,6 +15,8 @@ interface MemberPinPadProps extends Pick<PinPadProps, 'hint' | 'isCompact'> {
 /** Checks one member's PIN, online or offline, with that member's lockout. */
 export function MemberPinPad({ member, onAccepted, ...props }: MemberPinPadProps): ReactNode {
   const runtime = useRuntime();
+  const lastSyncAt = useDeviceState((state) => state.lastSyncAt);
+  const lockoutMs = getLockoutRemainingMs(runtime, member);
 
   async function submitPin(pin: string): Promise<PinResult> {
     const result = await checkPin(runtime, member, pin);
@@ -22,13 +24,13 @@ export function MemberPinPad({ member, onAccepted, ...props }: MemberPinPadProps
     return result;
   }
 
-  // A PIN reset ends the lockout, so it also starts the pad afresh.
+  // The key restarts the countdown after a PIN reset, and after a sync, which accounts for time spent asleep.
   return (
     <PinPad
-      key={member.pinVersion}
+      key={`${member.pinVersion}:${lockoutMs > 0 ? lastSyncAt : 'unlocked'}`}
       {...props}
       onSubmit={submitPin}
-      getInitialLockoutMs={() => getLockoutRemainingMs(runtime, member)}
+      initialLockoutMs={lockoutMs}
     />
   );
 }

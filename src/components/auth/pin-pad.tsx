@@ -27,18 +27,18 @@ const SHAKE_STEP_MS = 60;
 export interface PinPadProps {
   hint: string;
   onSubmit: (pin: string) => Promise<PinResult | { outcome: 'mismatch' }>;
-  getInitialLockoutMs?: () => number;
+  initialLockoutMs?: number;
   isCompact?: boolean;
 }
 
 /** One submission is one attempt, so a PIN is checked only when the arrow key is pressed. */
-export function PinPad({ hint, onSubmit, getInitialLockoutMs = () => 0, isCompact }: PinPadProps): ReactNode {
+export function PinPad({ hint, onSubmit, initialLockoutMs = 0, isCompact }: PinPadProps): ReactNode {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const [pin, setPin] = useState('');
   const [isChecking, setIsChecking] = useState(false);
   const [refusal, setRefusal] = useState<string | null>(null);
-  const [lockoutMs, startLockout] = useCountdown(getInitialLockoutMs);
+  const [lockoutMs, startLockout] = useCountdown(() => initialLockoutMs);
   const shakeOffset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
 

@@ -12,9 +12,10 @@ import { isOwner } from '@/domain/permissions';
 import type { StaffMember } from '@/domain/records';
 import { answerPrompt } from '@/feedback/prompts';
 import { hideToast } from '@/feedback/toast';
-import { useDeviceState, useSessionState } from '@/hooks/use-runtime';
+import { useDeviceState, useRuntime, useSessionState } from '@/hooks/use-runtime';
 import { useSessionTimers } from '@/hooks/use-session-timers';
 import { type OpenShop, ShopContext } from '@/hooks/use-shop';
+import { lockPinSession } from '@/runtime/pin-session';
 
 import { PromptHost } from './prompt-host';
 import { SyncBannerFrame } from './sync-banner';
@@ -64,6 +65,14 @@ function useHomeOnMemberChange(memberId: string | null): void {
   }, [memberId, navigation]);
 }
 
+/** Ends the session of a deactivated member, so that a reactivation cannot resume it without the PIN. */
+function useLockOnDeactivation(isMemberDeactivated: boolean): void {
+  const runtime = useRuntime();
+  useEffect(() => {
+    if (isMemberDeactivated) lockPinSession(runtime);
+  }, [isMemberDeactivated, runtime]);
+}
+
 /**
  * Shows `children` only in a PIN session. The lock screen covers them without unmounting them, so that the same
  * member finds a half-typed entry again; another member gets them mounted anew.
@@ -77,6 +86,7 @@ export function ShopGate({ children }: { children: ReactNode }): ReactNode {
   const isLocked = useSessionState((state) => state.isLocked) || !member;
   const recordActivity = useSessionTimers();
   useHomeOnMemberChange(memberId);
+  useLockOnDeactivation(memberId !== null && !member);
 
   useEffect(() => {
     if (!isLocked) return;
