@@ -1,9 +1,11 @@
 import type { RejectionCode } from '@/api/generated';
 import { PermissionError } from '@/domain/permissions';
 import { buildReceipt, buildTransaction } from '@dev/factories';
+import { scanReceipt } from '@dev/testing/receipt-fixtures';
 import { createTestDevice, type TestDevice } from '@dev/testing/test-device';
 import { NOW, OWNER } from '@dev/testing/test-shop';
 
+import { getRecord } from '../record-store';
 import { saveRecord } from '../save-record';
 import { imageUploads } from '../schema';
 import { getCashOnHand } from './balances';
@@ -84,7 +86,7 @@ test('a retry queues the record under a new sequence number with the owner as it
   expect(countUnsyncedActions(device.database)).toEqual({ pendingCount: 1, rejectedCount: 0 });
 });
 
-test('a discarded new sale leaves the cash balance', () => {
+test('a discarded new sale no longer counts in cash on hand', () => {
   device.staff.write(createTransaction, CASH_SALE);
 
   device.owner.write(deleteRejectedAction, answerPush('invalid_record'));
@@ -103,6 +105,19 @@ test('a discarded edit keeps the version that the pull restored', () => {
   device.owner.write(deleteRejectedAction, actionId);
 
   expect(getCashOnHand(device.database)).toBe(1_500_00);
+});
+
+test('a discarded sale no longer verifies its receipt', () => {
+  device.staff.write(createTransaction, { kind: 'sale', method: 'bank', amount: 750_00 });
+  const actionId = answerPush('invalid_record');
+  const receipt = scanReceipt(device.staff, { amount: 750_00 });
+
+  device.owner.write(deleteRejectedAction, actionId);
+
+  expect([receipt.status, getRecord(device.database, 'receipt', receipt.id).status]).toEqual([
+    'verified',
+    'mismatch',
+  ]);
 });
 
 test('a discarded receipt no longer uploads its image', () => {

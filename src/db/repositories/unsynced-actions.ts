@@ -13,6 +13,7 @@ import { imageUploads, outbox, type OutboxPayload, receipts } from '../schema';
 import { addAuditEntry, type AuditAction } from './audit-entries';
 import { deleteImageUpload } from './image-uploads';
 import { enqueueRecords, type OutboxEntry } from './outbox';
+import { markStaleReceipts } from './stale-receipts';
 
 /** The limit for each of the rejected actions, the pending actions and the pending images. */
 const MAX_LISTED_COUNT = 100;
@@ -136,9 +137,11 @@ export function deleteRejectedAction(context: WriteContext, actionId: string): s
     ({ entity, data }) => findRecord(database, entity, data.id)?.updatedAt === data.updatedAt,
   );
   for (const { entity, data } of localOnlyPayloads) deleteRecords(database, entity, [data.id]);
-  const imageIds = localOnlyPayloads.flatMap(({ entity, data }) =>
-    entity === 'receipt' ? data.imageId : [],
-  );
+  const transaction = localOnlyPayloads.flatMap(({ entity, data }) => (entity === 'transaction' ? data : []));
+  const receipt = localOnlyPayloads.flatMap(({ entity, data }) => (entity === 'receipt' ? data : []));
+  markStaleReceipts(database, { transaction, receipt });
+
+  const imageIds = receipt.map(({ imageId }) => imageId);
   for (const imageId of imageIds) deleteImageUpload(database, imageId);
   return imageIds;
 }
