@@ -112,6 +112,8 @@ test(
   async ({ app, secondApp, shop }) => {
     const settings = new SettingsPage(app, shop.owner);
     await secondApp.signIn(shop);
+    // The preview's photo library fetches its sample list, which it cannot do offline.
+    await secondApp.page.route('**/samples/index.json', (route) => route.fulfill({ json: [] }));
     await secondApp.setOffline(true);
     await new SalePage(secondApp).addSale('250');
     await new ReceiptsPage(secondApp).scanSample('matching-payment.png');

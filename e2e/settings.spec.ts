@@ -80,27 +80,34 @@ test('after an offline entry to Settings, adding a member asks for the PIN in pl
   await expect(app.getText(/· Pema Lhamo$/)).toBeVisible();
 });
 
-test('changes to a member are listed in the activity log, which links to the member', async ({
+test('a deactivation locks the member out on another device, and the activity log leads to them', async ({
   app,
+  secondApp,
   shop,
 }) => {
-  await shop.addStaffMember({ name: 'Pema Lhamo', pin: '1357' });
+  const staff = await shop.addStaffMember({ name: 'Pema Lhamo', pin: '1357' });
+  await secondApp.signIn(shop);
+  await secondApp.switchMember(staff);
   await settings.openFromMenu('Staff');
   await settings.pressRow('Pema Lhamo');
   await settings.pressRow('Set a new PIN');
   await new SetupPage(app).choosePin('246810');
   await settings.pressRow('Deactivate');
   await app.pressButton('Deactivate', app.getDialog('Deactivate Pema Lhamo?'));
-  await expect(app.getButton('Reactivate')).toBeVisible();
+  await expect(secondApp.getDialog('PIN lock')).toBeVisible();
+  await expect(secondApp.getText('Pema Lhamo')).toBeHidden();
+
   await app.pressButton('Back');
   await expect(app.getSection('Deactivated')).toContainText('Pema Lhamo');
-
   await settings.returnHome();
   await settings.openFromMenu('Activity log');
   await expect(app.getRow('Set a new PIN')).toContainText('Pema Lhamo');
   await settings.pressRow('Deactivated a member');
+  await settings.pressRow('Reactivate');
+  await app.pressButton('Reactivate', app.getDialog('Reactivate Pema Lhamo?'));
 
-  await expect(app.getButton('Reactivate')).toBeVisible();
+  await secondApp.unlock({ ...staff, pin: '246810' });
+  await expect(secondApp.getText(/· Pema Lhamo$/)).toBeVisible();
 });
 
 test('a rejected sale shows its reason and can be discarded or retried', async ({ app, page, shop }) => {
