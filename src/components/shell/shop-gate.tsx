@@ -73,6 +73,12 @@ function useLockOnDeactivation(isMemberDeactivated: boolean): void {
   }, [isMemberDeactivated, runtime]);
 }
 
+function dismissOverlays(): void {
+  Keyboard.dismiss();
+  hideToast();
+  answerPrompt(null);
+}
+
 /**
  * Shows `children` only in a PIN session. The lock screen covers them without unmounting them, so that the same
  * member finds a half-typed entry again; another member gets them mounted anew.
@@ -88,12 +94,9 @@ export function ShopGate({ children }: { children: ReactNode }): ReactNode {
   useHomeOnMemberChange(memberId);
   useLockOnDeactivation(memberId !== null && !member);
 
-  useEffect(() => {
-    if (!isLocked) return;
-    Keyboard.dismiss();
-    hideToast();
-    answerPrompt(null);
-  }, [isLocked]);
+  // As a cleanup, it runs however the session ends: by a lock, a revocation or a sign-out.
+  const isSessionOpen = !isLocked && !isRevoked;
+  useEffect(() => (isSessionOpen ? dismissOverlays : undefined), [isSessionOpen]);
 
   function observeTouch(): false {
     recordActivity();
