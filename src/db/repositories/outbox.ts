@@ -1,6 +1,6 @@
 import { asc, count, countDistinct, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { type SQLiteColumn, union } from 'drizzle-orm/sqlite-core';
-import { sortBy } from 'es-toolkit';
+import { keyBy, sortBy } from 'es-toolkit';
 
 import type { PushResult } from '@/api/generated';
 import type { Entity, RecordByEntity, WritableEntity } from '@/domain/records';
