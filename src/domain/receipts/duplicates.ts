@@ -4,7 +4,7 @@ import { MAX_LENGTH } from '../limits';
 import type { Receipt } from '../records';
 import { getAmount, getField, isUnsuccessful } from './fields';
 
-export interface DuplicateMatch {
+interface DuplicateMatch {
   original: Receipt;
   reason: 'duplicate_image' | 'duplicate_reference';
 }

@@ -7,14 +7,14 @@ import { hasRrnDateConflict, isWithinMatchWindow, MATCH_WINDOW_MS } from './paym
 import { listBlockingReasons, type ReceiptReason, sortReasons } from './reasons';
 
 /** Both lists may hold more than is relevant to `receipt`. */
-export interface EvaluationInput {
+interface EvaluationInput {
   receipt: Receipt;
   entries: CandidateEntry[];
   otherReceipts: Receipt[];
   settings: Settings;
 }
 
-export type Evaluation = Pick<Receipt, 'status' | 'reasons' | 'matchedTransactionId' | 'duplicateOfId'>;
+type Evaluation = Pick<Receipt, 'status' | 'reasons' | 'matchedTransactionId' | 'duplicateOfId'>;
 
 function checkAmount(receipt: Receipt, entry: CandidateEntry | null): ReceiptReason | null {
   if (entry !== null && entry.amount !== getAmount(receipt)) return 'amount_differs';
