@@ -12,6 +12,9 @@ import { formatQuantity } from '@/domain/line-items';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
+/** A bar's detail never shrinks, so a longer note would leave no width for the name. */
+const MAX_NOTE_LENGTH = 12;
+
 interface RankingWidgetProps<Total> {
   name: 'topItems' | 'topBuyers';
   /** The length of the range that ends today. */
@@ -69,7 +72,8 @@ function buildBuyerBar({ subject, name, note, amount }: BuyerTotal, totals: Buye
   const isNameShared = totals.some((total) => total.name === name && total.subject !== subject);
   return {
     id: subject,
-    label: isNameShared && note ? `${name}, ${note}` : name,
+    label: name,
+    detail: isNameShared ? note?.slice(0, MAX_NOTE_LENGTH) : undefined,
     amount,
     onPress: () => router.push(`/customers/${subject}`),
   };
