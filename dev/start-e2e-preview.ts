@@ -10,9 +10,12 @@ import { runProcess, runScript } from './stack/processes';
 
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview/dist');
 
+/** OCR confidence depends on the digits, so tests do not take them from the time of day. */
+const RRN_SERIAL = '582637';
+
 runScript(async () => {
   const stack = getStackConfig('e2e');
-  await renderSamples();
+  await renderSamples(RRN_SERIAL);
   await runProcess(buildExpoProcess('export', 'export dev/preview --platform web'));
 
   const server = createServer(sirv(EXPORT_DIRECTORY, { single: true }));

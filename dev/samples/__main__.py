@@ -29,16 +29,17 @@ PAYMENT_SAMPLES = [
 PAPER_BILL_FILE_NAME = "paper-bill.jpg"
 
 
-def build_rrn(paid_at: datetime, sample_index: int) -> str:
+def build_rrn(paid_at: datetime, serial: str, sample_index: int) -> str:
     """An RRN has 12 digits and starts with the year's last digit and the day of the year."""
-    return f"{paid_at.year % 10}{paid_at:%j%H%M%S}{11 * (sample_index + 1)}"
+    return f"{paid_at.year % 10}{paid_at:%j}{serial}{11 * (sample_index + 1)}"
 
 
-def write_samples(output_directory: Path, now: datetime) -> None:
+def write_samples(output_directory: Path, now: datetime, rrn_serial: str) -> None:
     output_directory.mkdir(parents=True, exist_ok=True)
     entries = []
     for index, (file_name, title, payment) in enumerate(PAYMENT_SAMPLES):
-        render_payment_screen(payment, build_rrn(now, index), now).save(output_directory / file_name)
+        rrn = build_rrn(now, rrn_serial, index)
+        render_payment_screen(payment, rrn, now).save(output_directory / file_name)
         entries.append({"fileName": file_name, "title": title})
     render_paper_bill(now).save(output_directory / PAPER_BILL_FILE_NAME, quality=88)
     entries.append({"fileName": PAPER_BILL_FILE_NAME, "title": "Paper bill"})
@@ -48,4 +49,7 @@ def write_samples(output_directory: Path, now: datetime) -> None:
 if __name__ == "__main__":
     parser = ArgumentParser(description=__doc__)
     parser.add_argument("output_directory", type=Path)
-    write_samples(parser.parse_args().output_directory, datetime.now(ZoneInfo("Asia/Thimphu")))
+    parser.add_argument("rrn_serial", nargs="?", help="six digits of each RRN; by default the time of day")
+    arguments = parser.parse_args()
+    now = datetime.now(ZoneInfo("Asia/Thimphu"))
+    write_samples(arguments.output_directory, now, arguments.rrn_serial or f"{now:%H%M%S}")

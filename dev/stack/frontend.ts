@@ -23,10 +23,10 @@ export function buildExpoProcess(
   };
 }
 
-export function renderSamples(): Promise<void> {
+export function renderSamples(rrnSerial = ''): Promise<void> {
   return runProcess({
     name: 'samples',
-    command: `server/.venv/bin/python -m samples ${path.relative(ROOT_DIRECTORY, SAMPLES_DIRECTORY)}`,
+    command: `server/.venv/bin/python -m samples ${path.relative(ROOT_DIRECTORY, SAMPLES_DIRECTORY)} ${rrnSerial}`,
     env: { PYTHONPATH: 'dev' },
   });
 }
