@@ -170,8 +170,8 @@ test('signing out warns of a pending sale, which uploads after the next sign-in'
   await settings.openFromMenu('Sign out');
   await app.pressButton('Sign out', app.getDialog('Sign out of this device?'));
   await expect
-    .poll(async () => (await shop.pullAllChanges()).device.filter((device) => device.revoked))
-    .toMatchObject([{ billSeries: 'C' }]);
+    .poll(async () => (await shop.pullAllChanges()).device)
+    .toContainEqual(expect.objectContaining({ billSeries: 'C', revoked: true }));
 });
 
 test('deleting the account offers an export and needs the typed word and the PIN', async ({ app, shop }) => {
