@@ -25,7 +25,7 @@ function renderStyles({ business }: Shop): Html {
     body { font: 10pt/1.5 Inter, Roboto, -apple-system, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
     header, footer { padding: 14pt 16pt; border-radius: 8pt; break-inside: avoid; }
     header { background: ${colors.accentFill}; color: ${colors.onAccent}; }
-    footer { background: ${colors.inset}; break-before: avoid; }
+    footer { background: ${colors.inset}; }
     footer p { white-space: pre-line; }
     footer img { width: 110pt; height: 110pt; object-fit: contain; }
     main > *, footer { margin-top: 14pt; }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EntryDateField } from '@/components/forms/entry-date-field';
 import { FormDateField, FormTextField } from '@/components/forms/form-fields';
 import { SupplierField } from '@/components/payables/supplier-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { useShop } from '@/hooks/use-shop';
 
 import type { ExpenseValues } from './expense-schema';
 
@@ -18,7 +18,6 @@ interface ExpenseDetailsSheetProps {
 
 export function ExpenseDetailsSheet({ control, onSave, onClose }: ExpenseDetailsSheetProps): ReactNode {
   const { t } = useTranslation(['expenses', 'common']);
-  const { isOwner, today } = useShop();
   const isOnCredit = useWatch({ control, name: 'method' }) === 'credit';
   return (
     <Sheet title={t(isOnCredit ? 'creditDetails' : 'details')} onClose={onClose}>
@@ -26,15 +25,7 @@ export function ExpenseDetailsSheet({ control, onSave, onClose }: ExpenseDetails
       {isOnCredit && <FormDateField control={control} name="dueDate" label={t('dueDate')} />}
       <FormTextField control={control} name="note" label={t('common:fields.note')} isOptional />
       <FormTextField control={control} name="reference" label={t('common:fields.reference')} isOptional />
-      {isOwner && (
-        <FormDateField
-          control={control}
-          name="date"
-          label={t('common:fields.date')}
-          placeholder={t('common:dates.today')}
-          maximumDate={today}
-        />
-      )}
+      <EntryDateField control={control} name="date" />
       <Button size="large" label={t('save')} onPress={onSave} />
     </Sheet>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 
 import { expenseSchema } from '@/components/expenses/expense-schema';
-import { FormDateField, FormTextField } from '@/components/forms/form-fields';
-import { useShop } from '@/hooks/use-shop';
+import { EntryDateField } from '@/components/forms/entry-date-field';
+import { FormTextField } from '@/components/forms/form-fields';
 
 export const repaymentDetailsSchema = expenseSchema.pick(['note', 'reference', 'date']);
 
@@ -13,20 +13,11 @@ export type RepaymentDetails = InferType<typeof repaymentDetailsSchema>;
 
 export function RepaymentDetailFields({ control }: { control: Control<RepaymentDetails> }): ReactNode {
   const { t } = useTranslation();
-  const { isOwner, today } = useShop();
   return (
     <>
       <FormTextField control={control} name="note" label={t('fields.note')} isOptional />
       <FormTextField control={control} name="reference" label={t('fields.reference')} isOptional />
-      {isOwner && (
-        <FormDateField
-          control={control}
-          name="date"
-          label={t('fields.date')}
-          placeholder={t('dates.today')}
-          maximumDate={today}
-        />
-      )}
+      <EntryDateField control={control} name="date" />
     </>
   );
 }
