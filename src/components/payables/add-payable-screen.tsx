@@ -23,7 +23,7 @@ export function AddPayableScreen({ receiptId }: { receiptId?: string }): ReactNo
     <PayableForm
       title={t('add')}
       initialFields={{
-        supplierName: receipt?.extraction?.fields.payeeName?.value ?? '',
+        supplierName: '',
         amount: receipt?.extractedAmount ?? 0,
         dueDate: addToDate(today, DEFAULT_PAYMENT_TERM_DAYS),
         note: receipt?.extractedReference ?? null,
