@@ -20,7 +20,7 @@ import { buildSaleDraft } from '../testing/sale-factories';
 /** Few, so that receipts find sales to match and compete for. */
 export const AMOUNTS = [250_00, 500_00, 750_00];
 
-export interface ActionInput {
+interface ActionInput {
   faker: Faker;
   amount: number;
   customerId: string;

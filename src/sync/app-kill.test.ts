@@ -9,6 +9,9 @@ import { CASH_SALE, StandInShop } from '@dev/testing/stand-in-shop';
 import type { SyncingDevice } from '@dev/testing/syncing-device';
 import { OWNER, STAFF } from '@dev/testing/test-shop';
 
+// Each test repeats its scenario dozens of times.
+jest.setTimeout(120_000);
+
 interface KillScenario {
   shop: StandInShop;
   device: SyncingDevice;

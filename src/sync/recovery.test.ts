@@ -1,4 +1,5 @@
 import { createTransaction } from '@/db/repositories/transactions';
+import { saveRecords } from '@/db/save-record';
 import { MINUTE_MS } from '@/domain/dates';
 import { buildCustomer } from '@dev/factories';
 import { CASH_SALE, StandInShop } from '@dev/testing/stand-in-shop';
@@ -40,6 +41,20 @@ test('a device pulls within a minute when an announcement is lost', async () => 
   await device.runtime.syncEngine?.waitUntilIdle();
 
   expect(device.listRecords('customer')).toHaveLength(1);
+});
+
+test('a full batch may take longer than the timeout of other requests', async () => {
+  const device = await shop.linkDevice();
+  const customers = Array.from({ length: 500 }, () => buildCustomer());
+  device.network.setFault('slow');
+  device.writeAs(STAFF, saveRecords, 'customer', customers);
+  await device.network.waitForHeldResponse();
+
+  jest.advanceTimersByTime(50_000);
+  device.network.clearFault();
+  await device.runtime.syncEngine?.waitUntilIdle();
+
+  expect(device.getSnapshot().pendingCount).toBe(0);
 });
 
 describe('a failing task', () => {
