@@ -6,7 +6,18 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 /** Each layer may import only the layers after it. */
-const LAYERS = ['app', 'components', 'hooks', 'feedback', 'runtime', 'sync', 'stores', 'db', 'domain'];
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'feedback',
+  'runtime',
+  'export',
+  'sync',
+  'stores',
+  'db',
+  'domain',
+];
 const FIRST_LAYER_WITHOUT_REACT = LAYERS.indexOf('runtime');
 
 const DEV_IMPORTS = { group: ['@dev/*', '**/dev/*'], message: 'Production code must not import from dev/.' };

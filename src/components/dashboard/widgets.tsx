@@ -12,7 +12,7 @@ import type { WidgetName } from '@/constants/business-types';
 import { useShop } from '@/hooks/use-shop';
 
 /** A widget that shows history or other members is the owner's. One with nothing to show renders nothing. */
-const WIDGETS: Partial<Record<WidgetName, { Widget: ComponentType; isForStaff?: boolean }>> = {
+const WIDGETS: Record<WidgetName, { Widget: ComponentType; isForStaff?: boolean }> = {
   profit: { Widget: ProfitWidget },
   methodSplit: { Widget: MethodSplitWidget, isForStaff: true },
   topItems: { Widget: TopItemsWidget },
@@ -28,7 +28,7 @@ const WIDGETS: Partial<Record<WidgetName, { Widget: ComponentType; isForStaff?: 
 export function Widgets(): ReactNode {
   const { profile, isOwner } = useShop();
   return profile.widgets.map((name) => {
-    const widget = WIDGETS[name];
-    return widget && (isOwner || widget.isForStaff) && <widget.Widget key={name} />;
+    const { Widget, isForStaff } = WIDGETS[name];
+    return (isOwner || isForStaff) && <Widget key={name} />;
   });
 }
