@@ -49,6 +49,20 @@ test.describe('payables', { tag: '@ledger' }, () => {
     await expect(app.getFigure("Today's expenses")).toContainText('Nu 600.00');
   });
 
+  test('a typed reason survives a refused discard and cancels the payable', async ({ app, shop }) => {
+    await shop.pushRecords('payable', [buildPayable({ supplierName: SUPPLIER })]);
+    await app.signIn(shop);
+    await app.openMenuItem('Payables');
+    await app.getRow(SUPPLIER).click();
+    await app.pressButton('Cancel payable');
+    await app.getField('Reason').fill('Sacks were wet');
+    await app.pressButton('Close');
+    await app.pressButton('Keep editing');
+    await app.pressButton('Cancel payable', app.getDialog('Cancel payable'));
+
+    await expect(app.getText('Cancelled: Sacks were wet')).toBeVisible();
+  });
+
   test('marking a payable paid on two offline devices posts one expense', async ({
     app,
     secondApp,

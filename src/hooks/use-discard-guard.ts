@@ -19,7 +19,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   };
 }
 
-function confirmDiscard(): Promise<boolean> {
+export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
     title: i18n.t('discard.title'),
     message: i18n.t('discard.message'),

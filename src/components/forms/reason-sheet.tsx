@@ -43,7 +43,7 @@ export function ReasonSheet({
   });
   const reason = useWatch({ control, name: 'reason' });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasUnsavedInput={reason !== '' && !suggestions.includes(reason)} onClose={onClose}>
       <Text color="secondary">{message}</Text>
       <ChipGroup
         wrap

@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentProps, createContext, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { hideToast } from '@/feedback/toast';
 import { useBackButton } from '@/hooks/use-back-button';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { createStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './button';
@@ -31,9 +32,11 @@ interface SheetProps {
   isFlush?: boolean;
   /** Takes the full height instead of fitting its content, for content that changes as the user types. */
   isTall?: boolean;
+  /** Ignores swipes and backdrop taps, and asks before the close or back button discards the input. */
+  hasUnsavedInput?: boolean;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -45,6 +48,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       accessibilityLabel=""
     />
   );
+}
+
+/** A tap snaps to the open position. With `none`, it would reach the screen beneath. */
+function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <Backdrop {...props} pressBehavior={0} />;
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -81,7 +89,12 @@ export function Sheet(props: SheetProps): ReactNode {
   const isMounted = useRef(false);
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  useBackButton(props.onClose);
+
+  async function requestClose(): Promise<void> {
+    if (!props.hasUnsavedInput || (await confirmDiscard())) props.onClose();
+  }
+
+  useBackButton(requestClose);
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -106,14 +119,15 @@ export function Sheet(props: SheetProps): ReactNode {
       topInset={top + SPACING.xxxl}
       enableDynamicSizing={!props.isTall}
       snapPoints={props.isTall ? TALL_SNAP_POINTS : undefined}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!props.hasUnsavedInput}
+      backdropComponent={props.hasUnsavedInput ? InertBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       onDismiss={() => isMounted.current && props.onClose()}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent {...props} />
+        <SheetContent {...props} onClose={requestClose} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
