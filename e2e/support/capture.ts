@@ -9,6 +9,7 @@ const VIEWPORTS = {
   tablet: { width: 820, height: 1180 },
 };
 const COLOR_SCHEMES = ['dark', 'light'] as const;
+const LARGE_TEXT_VARIANT = 'text-130';
 
 /** SCREENSHOT_VARIANTS narrows a run, for example to "small-light,large-dark". */
 const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',');
@@ -26,6 +27,17 @@ function waitForStableLayout(page: Page): Promise<void> {
   });
 }
 
+/** Approximates a phone's 130% text size, which scales text but not icons. */
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  const style = await page.addStyleTag({
+    content: '[dir="auto"]:not([aria-hidden], [aria-hidden] > *) { zoom: 1.3 }',
+  });
+  await page.setViewportSize(VIEWPORTS.small);
+  await waitForStableLayout(page);
+  await page.screenshot({ path: `screenshots/${LARGE_TEXT_VARIANT}/${name}.png` });
+  await style.evaluate((element: Element) => element.remove());
+}
+
 /** Saves the current screen as `screenshots/<size>-<scheme>/<name>.png`, and checks its accessibility. */
 export async function captureScreen({ page }: App, name: string): Promise<void> {
   const originalViewport = page.viewportSize() ?? VIEWPORTS.large;
@@ -41,6 +53,7 @@ export async function captureScreen({ page }: App, name: string): Promise<void> 
     }
     if (sizes.length > 0) await expectAccessible(page);
   }
+  if (selectedVariants?.includes(LARGE_TEXT_VARIANT) ?? true) await captureLargeText(page, name);
   await page.setViewportSize(originalViewport);
   await waitForStableLayout(page);
 }

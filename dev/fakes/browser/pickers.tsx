@@ -4,8 +4,9 @@ import { createBlobFile } from './files';
 import { showSystemDialog } from './system-dialog';
 
 interface Sample {
-  fileName: string;
   title: string;
+  file: File;
+  url: string;
 }
 
 const CONTACTS = [
@@ -23,20 +24,28 @@ async function toPickedImage(file: File): Promise<PickedImage> {
   return { ...toPickedFile(file), width, height };
 }
 
-async function fetchSample(fileName: string): Promise<File> {
-  const blob = await (await fetch(`/samples/${fileName}`)).blob();
-  return new File([blob], fileName, { type: blob.type });
+async function fetchSamples(): Promise<Sample[]> {
+  const entries: { fileName: string; title: string }[] = await (await fetch('/samples/index.json')).json();
+  return Promise.all(
+    entries.map(async ({ fileName, title }) => {
+      const blob = await (await fetch(`/samples/${fileName}`)).blob();
+      return { title, file: new File([blob], fileName, { type: blob.type }), url: URL.createObjectURL(blob) };
+    }),
+  );
 }
+
+/** Fetched at start, so that the library still offers them once the browser is offline. */
+const loadedSamples = fetchSamples().catch(() => []);
 
 export const browserPickerService: PickerService = {
   pickImages: async (selectionLimit) => {
-    const samples: Sample[] = await (await fetch('/samples/index.json')).json();
+    const samples = await loadedSamples;
     const files = await showSystemDialog<File[]>('Photo library', (close) => (
       <>
         <div className="samples">
-          {samples.map(({ fileName, title }) => (
-            <button key={fileName} name={fileName} onClick={async () => close([await fetchSample(fileName)])}>
-              <img src={`/samples/${fileName}`} alt="" />
+          {samples.map(({ title, file, url }) => (
+            <button key={file.name} name={file.name} onClick={() => close([file])}>
+              <img src={url} alt="" />
               {title}
             </button>
           ))}
