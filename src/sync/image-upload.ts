@@ -6,7 +6,7 @@ import type { Database } from '@/db/database';
 import { findRecord } from '@/db/record-store';
 import { getDeviceState } from '@/db/repositories/device-state';
 import {
-  deleteImageUpload,
+  completeImageUpload,
   type ImageUpload,
   listImageUploads,
   updateImageUpload,
@@ -26,7 +26,8 @@ const REFUSAL_CODES: ErrorCode[] = [
   'not_found',
 ];
 
-async function uploadImage(context: SyncContext, { receiptId, imageId, stage }: ImageUpload): Promise<void> {
+async function uploadImage(context: SyncContext, upload: ImageUpload): Promise<void> {
+  const { receiptId, imageId, stage } = upload;
   if (stage !== 'upload') return;
   const { database, client, services } = context;
   const file = await services.files.findImage(imageId);
@@ -35,7 +36,7 @@ async function uploadImage(context: SyncContext, { receiptId, imageId, stage }: 
     const body = { image: await services.files.createUploadPart(file) };
     await uploadReceiptImage({ client, path: { receiptId }, query: { imageId }, body, ...UPLOAD_OPTIONS });
   }
-  updateImageUpload(database, imageId, { stage: 'extraction' });
+  updateImageUpload(database, upload, { stage: 'extraction' });
   context.publishChanges();
 }
 
@@ -60,11 +61,11 @@ async function processImage(context: SyncContext, upload: ImageUpload): Promise<
   try {
     await uploadImage(context, upload);
     await extractImage(context, upload);
-    deleteImageUpload(database, upload.imageId);
+    completeImageUpload(database, upload);
   } catch (error) {
-    updateImageUpload(database, upload.imageId, { failureCount: upload.failureCount + 1 });
+    updateImageUpload(database, upload, { failureCount: upload.failureCount + 1 });
     if (!REFUSAL_CODES.some((code) => hasErrorCode(error, code))) throw error;
-    updateImageUpload(database, upload.imageId, { stage: 'refused' });
+    updateImageUpload(database, upload, { stage: 'refused' });
   } finally {
     context.publishChanges();
   }

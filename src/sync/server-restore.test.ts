@@ -116,6 +116,18 @@ test('an image is uploaded again although another device has already uploaded it
   expect([...shop.server.imageIds]).toEqual([imageId]);
 });
 
+test('an image is uploaded again although a response from before the restore arrives late', async () => {
+  device.network.setFault('slow', '/image');
+  const { imageId } = device.writeAs(STAFF, createReceipt, await device.storeImage());
+  await device.network.waitForHeldResponse();
+  shop.server.restoreBackup(backup);
+  await device.syncRecords();
+
+  await shop.syncDevices();
+
+  expect([...shop.server.imageIds]).toEqual([imageId]);
+});
+
 describe('an interrupted resync', () => {
   beforeEach(async () => {
     device.writeAs(STAFF, createTransaction, CASH_SALE);

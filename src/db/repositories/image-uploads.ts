@@ -1,4 +1,4 @@
-import { eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Receipt } from '@/domain/records';
 
@@ -36,12 +36,21 @@ export function findImageUpload(database: Database, imageId: string): ImageUploa
   return database.select().from(imageUploads).where(eq(imageUploads.imageId, imageId)).get() ?? null;
 }
 
+/** An attempt that was in flight when its image was queued again must leave the new entry alone. */
+function isSameEntry({ imageId, actionId }: ImageUpload): SQL | undefined {
+  return and(eq(imageUploads.imageId, imageId), eq(imageUploads.actionId, actionId));
+}
+
 export function updateImageUpload(
   database: Database,
-  imageId: string,
+  upload: ImageUpload,
   changes: Partial<Pick<ImageUpload, 'stage' | 'failureCount'>>,
 ): void {
-  database.update(imageUploads).set(changes).where(eq(imageUploads.imageId, imageId)).run();
+  database.update(imageUploads).set(changes).where(isSameEntry(upload)).run();
+}
+
+export function completeImageUpload(database: Database, upload: ImageUpload): void {
+  database.delete(imageUploads).where(isSameEntry(upload)).run();
 }
 
 export function deleteImageUpload(database: Database, imageId: string): void {
