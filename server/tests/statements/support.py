@@ -38,6 +38,13 @@ def replace_sheet_xml(data, old, new):
     return stream.getvalue()
 
 
+def add_part(data, name, content):
+    stream = BytesIO(data)
+    with ZipFile(stream, "a", ZIP_DEFLATED) as archive:
+        archive.writestr(name, content)
+    return stream.getvalue()
+
+
 def read_credits(data, columns=None):
     """Return the credits of a statement that has no unreadable row."""
     contents = parse_statement_file(data, columns).contents

@@ -6,12 +6,14 @@ from tests.statements.support import (
     CREDIT_LINE,
     EXPECTED_CREDITS,
     HEADER,
+    add_part,
     build_csv,
     build_xlsx,
     get_refusal,
     read_credits,
     replace_sheet_xml,
 )
+from tsideb.statements.parser import parse_statement_file
 
 SHEET = [["Statement"], [], HEADER.split(","), [date(2027, 1, 5), "Karma", None, 750]]
 
@@ -21,6 +23,23 @@ def test_xlsx_date_may_be_typed_text_or_a_serial_number(cell):
     data = build_xlsx([HEADER.split(","), [cell, "Karma", None, 749.9999999999999]])
 
     assert read_credits(data) == EXPECTED_CREDITS
+
+
+def test_xlsx_error_cell_is_listed_with_its_row_number():
+    data = build_xlsx([[], HEADER.split(","), ["05/01/2027", "Karma", 0, "#VALUE!"]])
+
+    [row] = parse_statement_file(data).contents.unreadable_rows
+
+    assert (row.row_number, row.text) == (3, "05/01/2027 | Karma | 0 | #VALUE!")
+
+
+def test_formatted_empty_row_at_the_end_of_the_sheet_is_ignored():
+    row = b'<row r="1048576"><c r="E1048576" s="1"/></row>'
+
+    assert (
+        read_credits(replace_sheet_xml(build_xlsx(SHEET), b"</sheetData>", row + b"</sheetData>"))
+        == EXPECTED_CREDITS
+    )
 
 
 def test_statement_is_found_behind_a_cover_sheet():
@@ -86,12 +105,22 @@ def test_more_than_50000_rows_are_refused():
         (b"<row/>", 3_300_000, "3200000 XML tags"),
         (b'<row r="999999999"/>', 1, "1048576 rows"),
         (b'<row r="9"><c r="XFD9"/></row>', 1, "100 columns"),
+        (b'<row r="900000"><c r="CV900000"><v>1</v></c></row>', 1, "2000000 cells"),
+        (b'<row r="900000"/><row><c/><c/><c><v>1</v></c></row>', 1, "2000000 cells"),
     ],
 )
 def test_small_workbook_that_expands_past_a_limit_is_refused(xml, repeat_count, expected_limit):
     data = replace_sheet_xml(build_xlsx(SHEET), b"</sheetData>", xml * repeat_count + b"</sheetData>")
 
     assert f"more than {expected_limit}" in get_refusal(data).message
+
+
+def test_long_shared_string_in_many_cells_is_refused():
+    rows = b'<row><c t="s"><v>0</v></c></row>' * 1000
+    data = replace_sheet_xml(build_xlsx(SHEET), b"</sheetData>", rows + b"</sheetData>")
+    data = add_part(data, "xl/sharedStrings.xml", f"<sst><si><t>{'a' * 600_000}</t></si></sst>")
+
+    assert "bytes of shared strings" in get_refusal(data).message
 
 
 def test_xml_entity_declaration_is_refused():

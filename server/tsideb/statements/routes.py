@@ -5,7 +5,6 @@ from flask_openapi3.models.file import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from tsideb.auth.access import Access
-from tsideb.database import db
 from tsideb.error_handlers import build_error_response
 from tsideb.routing import MULTIPART_OVERHEAD_BYTES, FeatureBlueprint
 from tsideb.schemas import ParameterModel
@@ -31,8 +30,6 @@ class StatementUpload(ParameterModel):
 def parse_statement(query: StatementColumns, form: StatementUpload) -> ParsedStatement:
     """Return the credits of a CSV or XLSX bank statement, without storing it."""
     data = form.statement.read()
-    # Parsing can take seconds, so the connection that authenticated the request returns to the pool first.
-    db.session.close()
     return run_in_thread(lambda: parse_statement_file(data, query))
 
 

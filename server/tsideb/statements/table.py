@@ -3,11 +3,15 @@
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
-from tsideb.statements.limits import MAX_COLUMN_COUNT, MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT, enforce_limit
+from tsideb.statements.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_LEADING_ROW_COUNT,
+    MAX_ROW_COUNT,
+    MAX_ROW_NUMBER,
+    enforce_limit,
+)
 
 MAX_CELL_LENGTH = 500
-# The height of an Excel sheet. It bounds the empty rows, which MAX_ROW_COUNT does not count.
-MAX_ROW_NUMBER = 1_048_576
 
 
 class Row(NamedTuple):
@@ -35,6 +39,5 @@ def build_rows(records: Iterable[Sequence[str]]) -> list[Row]:
 
 def clean_cell(cell: str) -> str:
     """Collapse whitespace, and unwrap '0012 and ="0012", by which banks keep a number as text."""
-    # Cut first: in a workbook, every cell can refer to one shared string of many megabytes.
     text = " ".join(cell[:MAX_CELL_LENGTH].split())
     return text[2:-1] if text.startswith('="') and text.endswith('"') else text.removeprefix("'")
