@@ -11,6 +11,9 @@ LINES_BY_LAYOUT = {
         "\ufeff TXN. DATE ,NARRATION,Debit (Nu.),Credit Amount in Nu",
         "5/1/27,Karma,-,750",
     ],
+    "rupee headings": ["Date,Remarks,Withdrawals (Rs.),Deposit Amount (INR )", "05/01/2027,Karma,0.0,750.0"],
+    "abbreviated description": ["Post Date,Transaction Desc,Debit,Credit", "05/01/2027,Karma,,750"],
+    "combined description": ["Trn Dt,Description/Narration,Debit,Credit", "05/01/2027,Karma,,750"],
     "value date": ["Value Date,Date,Remarks,Narration,Credit", "07/01/2027,05/01/2027,Other,Karma,750"],
     "direction column": ["Date,Details,Amount,Dr/Cr", "05/01/2027,Karma,750,CR", "06/01/2027,ATM,200,Dr."],
     "balance direction": [
@@ -26,6 +29,14 @@ LINES_BY_LAYOUT = {
 @pytest.mark.parametrize("layout", LINES_BY_LAYOUT)
 def test_layouts_give_the_same_credits(layout):
     assert read_credits(build_csv(*LINES_BY_LAYOUT[layout])) == EXPECTED_CREDITS
+
+
+def test_utr_column_outranks_the_transaction_id_as_reference():
+    statement = parse_statement_file(
+        build_csv("Tran Id,Date,UTR Number,Credit", "S1,05/01/2027,700514482913,750")
+    )
+
+    assert statement.contents.credits[0].reference == "700514482913"
 
 
 @pytest.mark.parametrize("delimiter", [";", "\t", "|"])

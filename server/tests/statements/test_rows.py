@@ -19,10 +19,15 @@ from tsideb.statements.parser import parse_statement_file
         "Total,,0.00,750.00,",
         "31/01/2027,Grand Total:,0.00,750.00,",
         "This is a computer generated statement.",
+        "STATEMENT SUMMARY :-\nOpening Balance,,Debits,Credits,Closing Bal\n45000,,0,750,45750",
     ],
 )
 def test_row_without_a_transaction_is_skipped(line):
     assert read_credits(build_csv("Account,200124821", "", HEADER, CREDIT_LINE, line)) == EXPECTED_CREDITS
+
+
+def test_credit_after_a_summary_table_is_read():
+    assert read_credits(build_csv(HEADER, "Account Summary", ",,0,750,", CREDIT_LINE)) == EXPECTED_CREDITS
 
 
 def test_payer_named_like_a_total_is_a_credit():
@@ -79,6 +84,8 @@ def test_amount_without_its_direction_is_listed():
     [
         ("Statement", 5, 8),
         ("Period: 01-Jan-2027 to 31/01/2027", 1, 31),
+        ("Printed 02/02/2027,Period: 01/01/2027 to 31/01/2027", 1, 31),
+        ("Start Date:,1 Jan 2027\nEnd Date:,31 Jan 2027", 1, 31),
         ("Period: 06/01/2027 to 31/01/2027", 5, 8),
         ("Opened 01/01/2027,Printed 31/01/2027", 5, 8),
     ],

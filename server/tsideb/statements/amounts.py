@@ -19,7 +19,8 @@ DIRECTION_BY_MARKER: dict[str, Direction] = {
     "debit": "debit",
     "withdrawal": "debit",
 }
-CURRENCY_PATTERN = re.compile(r"(?:nu|btn)\.?|/-$")
+# The ngultrum is pegged to the Indian rupee at par.
+CURRENCY_PATTERN = re.compile(r"(?:nu|btn|rs|inr|₹)\.?|/-$")
 DASH_PATTERN = re.compile(r"[\u2010-\u2015\u2212]")
 BLANK_PATTERN = re.compile(r"-*|nil|null|n/?a")
 AMOUNT_PATTERN = re.compile(

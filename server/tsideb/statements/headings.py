@@ -8,6 +8,7 @@ MAX_HEADING_LENGTH = 60
 TRANSACTION = r"(?:transaction|trans?|txn|trn)?"
 AMOUNT = r"(?:amount|amt)"
 NUMBER = r"(?:no|num|number|id)"
+DESCRIPTION = r"(?:narrations?|narrative|particulars?|desc(?:ription)?|details?)"
 # Within a role, an earlier pattern outranks a later one.
 PATTERNS_BY_ROLE = {
     "date": (
@@ -16,11 +17,12 @@ PATTERNS_BY_ROLE = {
         r"val(?:ue)?(?:date|dt)",
     ),
     "description": (
-        rf"{TRANSACTION}(?:narrations?|narrative|particulars?|description|details?)",
+        rf"{TRANSACTION}{DESCRIPTION}{{1,2}}(?:remarks?)?",
         rf"{TRANSACTION}remarks?|memo",
     ),
     "reference": (
-        rf"(?:journal|jrnl|rrn){NUMBER}?",
+        rf"(?:journal|jrnl){NUMBER}?",
+        rf"(?:rrn|utr){NUMBER}?",
         rf"(?:cheque|chq|{TRANSACTION})ref(?:erence)?{NUMBER}?|(?:transaction|tran|txn){NUMBER}",
     ),
     "credit": (rf"{AMOUNT}?(?:credit(?:s|ed)?|deposit(?:s|ed)?|cr){{1,2}}{AMOUNT}?(?:cr)?|(?:money|paid)in",),
@@ -29,7 +31,7 @@ PATTERNS_BY_ROLE = {
     ),
     "amount": (rf"{TRANSACTION}{AMOUNT}(?:drcr|crdr)?",),
 }
-CURRENCY_PATTERN = re.compile(r"(?:(?<!money )(?<!paid )\bin )?\b(?:nu|btn|ngultrum)\b")
+CURRENCY_PATTERN = re.compile(r"(?:(?<!money )(?<!paid )\bin )?\b(?:nu|btn|ngultrum|rs|inr|rupees)\b")
 
 
 def match_headings(cells: list[str]) -> StatementColumns:

@@ -1,7 +1,7 @@
 """Selects the body rows that stand for a transaction, whether or not they can be read."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 
 from tsideb.statements.dates import parse_date
 from tsideb.statements.layout import Layout
@@ -16,22 +16,35 @@ SUMMARY_PATTERN = re.compile(
       | (?:(?:grand|sub|page|transaction)[\ -]?)? totals?
         (?:[\ /](?:amount|credits?|debits?|deposits?|withdrawals?|transactions|for\ the\ period))*
     )
-    (?: \ as\ (?:on|of|at)\b.* | (?:[\W\d]|nu|btn|cr|dr|[bc]/f)* )
+    (?: \ as\ (?:on|of|at)\b.* | (?:[\W\d]|nu|btn|rs|inr|cr|dr|[bc]/f)* )
     """,
     re.IGNORECASE | re.VERBOSE,
 )
+SUMMARY_TITLE_PATTERN = re.compile(r"(?:statement|account) summary\W*", re.IGNORECASE)
 DECIMAL_PATTERN = re.compile(r"(?<![\d.])\d+\.\d\d(?![\d.])")
 
 
 def filter_transaction_rows(layout: Layout, columns: StatementColumns) -> Iterator[Row]:
     """Skip page headers, balances, totals and remarks."""
     page_header = {tuple(layout.headings), *(tuple(row.cells) for row in layout.title_rows)}
-    for row in _join_wrapped_rows(layout.body_rows, columns.description):
+    rows = _skip_summary_tables(layout.body_rows, columns)
+    for row in _join_wrapped_rows(rows, columns.description):
         if not (tuple(row.cells) in page_header or _is_summary(row, columns) or _is_remark(row, columns)):
             yield row
 
 
-def _join_wrapped_rows(rows: list[Row], description_index: int | None) -> list[Row]:
+def _skip_summary_tables(rows: list[Row], columns: StatementColumns) -> Iterator[Row]:
+    """A summary table has its totals beneath their labels. It ends at the next date or description."""
+    is_in_summary = False
+    for row in rows:
+        if SUMMARY_TITLE_PATTERN.fullmatch(row.join_cells()):
+            is_in_summary = True
+        elif not is_in_summary or row.get_cell(columns.description) or parse_date(row.get_cell(columns.date)):
+            is_in_summary = False
+            yield row
+
+
+def _join_wrapped_rows(rows: Iterable[Row], description_index: int | None) -> list[Row]:
     """A row with nothing but a description continues the description of the row directly above."""
     joined_rows: list[Row] = []
     previous_number = None
