@@ -1,7 +1,8 @@
 """The SQLAlchemy base class, session and encrypted column type."""
 
+from collections.abc import Mapping
 from functools import cache
-from typing import Any, Self
+from typing import Any, Self, TypeVarTuple
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
@@ -9,6 +10,7 @@ from sqlalchemy import (
     Dialect,
     LargeBinary,
     MetaData,
+    Result,
     Select,
     Text,
     TypeDecorator,
@@ -26,6 +28,8 @@ NAMING_CONVENTION = {
     "fk": "fk_%(table_name)s_%(column_0_N_name)s",
     "pk": "pk_%(table_name)s",
 }
+
+ColumnTypes = TypeVarTuple("ColumnTypes")
 
 
 class Base(DeclarativeBase):
@@ -64,6 +68,11 @@ class EncryptedText(TypeDecorator[str]):
 
 # Without autoflush, a push reaches the database as one batch however many queries it runs.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"autoflush": False, "expire_on_commit": False})
+
+
+def query_columns(query: Select[*ColumnTypes], parameters: Mapping[str, object]) -> Result[*ColumnTypes]:
+    """Run `query` in the session's transaction without the ORM layer, which costs more than a small query."""
+    return db.session.connection().execute(query, parameters)
 
 
 def release_connection() -> None:

@@ -4,13 +4,18 @@ from enum import Enum, auto
 from uuid import UUID
 
 from flask import g, request
+from sqlalchemy import bindparam, select
 
 from tsideb.auth.models import User
 from tsideb.auth.tokens import DeviceClaims, OwnerClaims, SessionClaims
 from tsideb.businesses.models import DeletedBusiness, DeviceRow, StaffMemberRow
 from tsideb.businesses.presence import update_last_seen
-from tsideb.database import db, release_connection
+from tsideb.database import db, query_columns, release_connection
 from tsideb.errors import ApiError, ErrorCode
+
+DEVICE_STATE_QUERY = select(DeviceRow.revoked, DeviceRow.last_seen_at).filter_by(
+    business_id=bindparam("business_id"), id=bindparam("device_id")
+)
 
 
 class Access(Enum):
@@ -37,18 +42,17 @@ def authenticate_request(access: Access) -> None:
         release_connection()
 
 
-def authenticate_device(claims: DeviceClaims, allow_revoked: bool = False) -> DeviceRow:
-    device = DeviceRow.find_row(claims.business_id, claims.device_id)
+def authenticate_device(claims: DeviceClaims, allow_revoked: bool = False) -> None:
+    device = query_columns(DEVICE_STATE_QUERY, claims.model_dump()).first()
     if device is None:
         # A device that is merely absent, as after a server restore, must keep its data.
         if db.session.get(DeletedBusiness, claims.business_id):
             raise ApiError(ErrorCode.ACCOUNT_DELETED, "the account of this device was deleted")
         raise ApiError(ErrorCode.INVALID_TOKEN, "the token's device does not exist")
     if not device.revoked:
-        update_last_seen(device)
+        update_last_seen(claims, device.last_seen_at)
     elif not allow_revoked:
         raise ApiError(ErrorCode.DEVICE_REVOKED, "the device is revoked")
-    return device
 
 
 def get_socket_token(auth: object) -> str:

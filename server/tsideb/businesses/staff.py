@@ -2,6 +2,8 @@
 
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam, select
+
 from tsideb.auth.accounts import get_owned_business
 from tsideb.auth.hashing import hash_secret
 from tsideb.businesses.models import StaffMemberRow
@@ -11,10 +13,13 @@ from tsideb.database import db
 from tsideb.errors import ApiError, ErrorCode
 from tsideb.sync.changes import ChangeSet, change_business
 
+MEMBERS_QUERY = (
+    select(StaffMemberRow).filter_by(business_id=bindparam("business_id")).order_by(StaffMemberRow.revision)
+)
+
 
 def list_members(business_id: UUID) -> list[StaffMemberRecord]:
-    query = StaffMemberRow.select_rows(business_id).order_by(StaffMemberRow.revision)
-    return [row.record for row in db.session.scalars(query)]
+    return [row.record for row in db.session.scalars(MEMBERS_QUERY, {"business_id": business_id})]
 
 
 def add_member(

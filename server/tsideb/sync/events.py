@@ -15,5 +15,6 @@ def register_device_events() -> None:
 
 def connect_device(auth: object = None) -> None:
     with refuse_connection_on_error():
-        device = authenticate_device(DeviceClaims.decode_token(get_socket_token(auth)))
-    join_room(get_room_name(device.id))
+        claims = DeviceClaims.decode_token(get_socket_token(auth))
+        authenticate_device(claims)
+    join_room(get_room_name(claims.device_id))

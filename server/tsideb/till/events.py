@@ -32,7 +32,8 @@ def register_till_events() -> None:
 def connect_till(auth: object = None) -> None:
     with refuse_connection_on_error():
         claims = TillClaims.decode_token(get_socket_token(auth))
-        status.mark_connected(authenticate_device(claims), _get_socket_id())
+        authenticate_device(claims)
+        status.mark_connected(claims, _get_socket_id())
     session["claims"] = claims
     socketio.start_background_task(_send_heartbeats, current_app.app_context, claims, _get_socket_id())
 

@@ -40,9 +40,9 @@ def announce_status(business_id: UUID) -> None:
     live.emit_event(live.list_linked_device_ids(business_id), "till_status", status)
 
 
-def mark_connected(till: DeviceRow, socket_id: str) -> None:
-    till.till_socket_id = socket_id
-    till.last_seen_at = get_time_ms()
+def mark_connected(till: TillClaims, socket_id: str) -> None:
+    statement = update(DeviceRow).filter_by(business_id=till.business_id, id=till.device_id)
+    db.session.execute(statement.values(till_socket_id=socket_id, last_seen_at=get_time_ms()))
     db.session.commit()
     announce_status(till.business_id)
 
