@@ -61,7 +61,7 @@ def test_deletion_keeps_other_businesses(shop, other_shop):
 
 
 @pytest.mark.parametrize(("method", "path"), [("GET", "/sync/pull"), ("POST", "/sync/push")])
-def test_linked_device_learns_of_the_deletion(shop, method, path):
+def test_linked_device_receives_account_deleted(shop, method, path):
     tablet = shop.link_device()
 
     delete_account(shop)

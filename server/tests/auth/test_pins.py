@@ -78,7 +78,7 @@ def test_owner_token_expires_after_fifteen_minutes(clock, shop):
 
 
 @pytest.mark.parametrize("change", [{"role": "staff"}, {"active": False}])
-def test_owner_token_ends_with_the_ownership(app, shop, change):
+def test_demotion_or_deactivation_invalidates_the_owner_token(app, shop, change):
     partner_id = shop.add_member("owner")
     partner = TokenClient(app, shop.device.verify_pin(partner_id, STAFF_PIN).json["ownerToken"])
 

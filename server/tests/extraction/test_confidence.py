@@ -18,11 +18,11 @@ def test_weak_evidence_needs_review():
     assert compute_confidence([build_candidate(evidence=0.4)]) < REVIEW_THRESHOLD
 
 
-def test_equal_rival_halves_the_confidence():
+def test_equal_alternative_halves_the_confidence():
     assert compute_confidence([build_candidate(750), build_candidate(570)]) == 0.49
 
 
-def test_weak_rival_leaves_the_confidence_unchanged():
+def test_weak_alternative_leaves_the_confidence_unchanged():
     assert compute_confidence([build_candidate(750), build_candidate(570, evidence=0.3)]) == 0.98
 
 

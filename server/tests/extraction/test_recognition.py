@@ -5,7 +5,7 @@ import pytest
 from tests.extraction.images import draw_rows
 from tsideb.extraction.preprocessing import preprocess_image
 from tsideb.extraction.readings import merge_readings, normalize_reading
-from tsideb.extraction.recognition import read_deferred_regions, recognize_text, reread_doubtful_regions
+from tsideb.extraction.recognition import read_deferred_regions, recognize_text, reread_low_confidence_regions
 from tsideb.extraction.text_boxes import Reading, get_lowest_score
 
 FOOTER = "Goods once sold will not be taken back"
@@ -49,7 +49,7 @@ def test_second_read_corrects_a_misread_digit(dense_page):
     region = next(region for region in regions if region.reading.text == "750.00")
     misread_region = replace(region, reading=build_reading("150.00", 0.9))
 
-    assert list_texts(reread_doubtful_regions(pixels, [misread_region], [misread_region])) == ["750.00"]
+    assert list_texts(reread_low_confidence_regions(pixels, [misread_region], [misread_region])) == ["750.00"]
 
 
 @pytest.mark.parametrize(
@@ -64,7 +64,7 @@ def test_majority_of_readings_wins():
 
 
 @pytest.mark.parametrize("dissenting_text", ["7600", "75000", "750", "75.00"])
-def test_dissenting_reading_lowers_the_score(dissenting_text):
+def test_differing_reading_lowers_the_score(dissenting_text):
     merged = merge_readings([build_reading(text) for text in ("7500", "7500", dissenting_text)])
 
     assert get_lowest_score(merged) == pytest.approx(2 / 3)

@@ -88,7 +88,7 @@ def test_extraction_is_unavailable_while_redis_is_down(url, device, redis_proxy)
     assert (response.status_code, response.json()["error"]["code"]) == (503, "extraction_unavailable")
 
 
-def test_login_waits_for_redis_rather_than_skip_its_rate_limit(url, shop, redis_proxy):
+def test_login_is_unavailable_while_redis_cannot_enforce_its_rate_limit(url, shop, redis_proxy):
     body = {"email": shop.email, "password": PASSWORD}
 
     with redis_proxy.simulate_outage():
@@ -108,7 +108,7 @@ def test_replay_to_a_restarted_api_changes_nothing(environment, url, device):
     assert (response.json()["results"][0]["outcome"], device.get_cursor()) == ("applied", cursor)
 
 
-def test_push_cut_off_by_the_client_is_applied_on_retry(url, device):
+def test_truncated_push_is_applied_on_retry(url, device):
     body = build_push(device)
     content, address = json.dumps(body), urlsplit(url)
     head = (

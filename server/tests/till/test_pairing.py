@@ -63,7 +63,7 @@ def test_device_token_cannot_connect_as_a_till(device, connect_socket):
     assert connect_socket(device.token, "/till").refusal["message"] == "invalid_token"
 
 
-def test_devices_are_told_when_the_till_connects_and_disconnects(shop, connect_socket):
+def test_devices_are_notified_when_the_till_connects_and_disconnects(shop, connect_socket):
     till_token = shop.pair_till()
     socket = connect_socket(shop.device.token)
 

@@ -1,4 +1,4 @@
-"""Ranks the candidates for a field and says how far the winner can be trusted."""
+"""Ranks the candidates for a field and computes the confidence of the best one."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
@@ -14,9 +14,9 @@ Value = TypeVar("Value", int, str)
 CHARACTER_SCORES = (0.0, 0.5, 0.8, 0.95, 1.0)
 CHARACTER_CONFIDENCES = (0.0, 0.25, 0.6, 0.92, 0.99)
 REPETITION_WEIGHT = 0.5
-# A rival with nearly as much evidence as the winner halves the confidence.
-RIVAL_EVIDENCE_SHARES = (0.65, 0.95)
-RIVAL_FACTORS = (1.0, 0.5)
+# An alternative with nearly as much evidence as the best candidate halves the confidence.
+ALTERNATIVE_EVIDENCE_RATIOS = (0.65, 0.95)
+ALTERNATIVE_FACTORS = (1.0, 0.5)
 
 
 @dataclass(frozen=True)
@@ -46,15 +46,14 @@ def rank_candidates(candidates: Iterable[Candidate[Value]]) -> list[Candidate[Va
 
 
 def compute_confidence(ranked_candidates: list[Candidate[Value]]) -> float:
-    """Return the confidence of the first candidate, from its weakest character, evidence and best rival."""
-    winner, *rivals = ranked_candidates
+    """Score the first candidate by its lowest character score, its evidence and the best alternative."""
+    best_candidate, *alternatives = ranked_candidates
     character_confidence = float(
-        np.interp(get_lowest_score(winner.box), CHARACTER_SCORES, CHARACTER_CONFIDENCES)
+        np.interp(get_lowest_score(best_candidate.box), CHARACTER_SCORES, CHARACTER_CONFIDENCES)
     )
-    if winner.is_corroborated:
+    if best_candidate.is_corroborated:
         character_confidence = add_evidence(character_confidence, 0.7)
-    rival_share = rivals[0].evidence / winner.evidence if rivals else 0
-    rival_factor = float(np.interp(rival_share, RIVAL_EVIDENCE_SHARES, RIVAL_FACTORS))
-    return round(
-        min(character_confidence, add_evidence(winner.evidence, winner.evidence**2)) * rival_factor, 2
-    )
+    evidence_ratio = alternatives[0].evidence / best_candidate.evidence if alternatives else 0
+    alternative_factor = float(np.interp(evidence_ratio, ALTERNATIVE_EVIDENCE_RATIOS, ALTERNATIVE_FACTORS))
+    evidence_confidence = add_evidence(best_candidate.evidence, best_candidate.evidence**2)
+    return round(min(character_confidence, evidence_confidence) * alternative_factor, 2)

@@ -26,7 +26,7 @@ TARGET_LINE_HEIGHT = 22
 ZOOM_MARGIN_LINE_COUNT = 3
 ORIENTATION_SAMPLE_COUNT = 7
 ORIENTATION_CROP_WIDTH = 192
-DECISIVE_LEGIBILITY = 7
+LEGIBILITY_DIFFERENCE_THRESHOLD = 7
 MIN_DIRECTIONAL_ASPECT_RATIO = 2
 
 
@@ -108,12 +108,13 @@ def _is_page_upside_down(pixels: MatLike, lines: list[Corners]) -> bool:
     votes = {is_upside_down(crop) for crop in crops}
     if len(crops) == ORIENTATION_SAMPLE_COUNT and votes == {False}:
         return False
-    advantage = 0.0
+    legibility_difference = 0.0
     for crop in crops:
-        advantage += _measure_legibility(cv2.rotate(crop, cv2.ROTATE_180)) - _measure_legibility(crop)
-        if abs(advantage) > DECISIVE_LEGIBILITY:
+        rotated_crop = cv2.rotate(crop, cv2.ROTATE_180)
+        legibility_difference += _measure_legibility(rotated_crop) - _measure_legibility(crop)
+        if abs(legibility_difference) > LEGIBILITY_DIFFERENCE_THRESHOLD:
             break
-    return advantage > 0
+    return legibility_difference > 0
 
 
 def _measure_legibility(crop: MatLike) -> float:

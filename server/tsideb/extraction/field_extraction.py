@@ -14,11 +14,11 @@ from tsideb.extraction.fields.screen_amount import find_screen_amount
 from tsideb.extraction.fields.times import find_time
 from tsideb.extraction.layout import Page
 from tsideb.extraction.schemas import PaymentState, ReceiptKind
-from tsideb.extraction.system_text import remove_asides, remove_system_text
+from tsideb.extraction.system_text import remove_boilerplate, remove_system_text
 from tsideb.extraction.text_boxes import TextRegion, get_lowest_score
 
-CERTAIN_CONFIDENCE = 0.7
-CERTAIN_SCORE = 0.97
+HIGH_CONFIDENCE = 0.7
+HIGH_SCORE = 0.97
 
 TextCandidates = dict[str, list[Candidate[str]]]
 """Keyed by the field names of ExtractedFields."""
@@ -31,27 +31,29 @@ class FieldCandidates:
     amounts: list[Candidate[int]]
     texts: TextCandidates
 
-    def is_certain_bill(self) -> bool:
+    def is_high_confidence_bill(self) -> bool:
         dates = self.texts["date"]
         if self.kind != "paper" or not self.amounts or not dates:
             return False
-        return min(compute_confidence(self.amounts), compute_confidence(dates)) >= CERTAIN_CONFIDENCE
+        return min(compute_confidence(self.amounts), compute_confidence(dates)) >= HIGH_CONFIDENCE
 
     def list_text_regions(self) -> list[TextRegion]:
         return [ranking[0].box.region for ranking in self.texts.values() if ranking]
 
-    def list_doubtful_regions(self) -> list[TextRegion]:
-        """An uncorroborated amount is always doubtful, because a lost decimal point lowers no score."""
-        winners: list[Candidate[int] | Candidate[str]] = [*self.amounts[:1]]
+    def list_low_confidence_regions(self) -> list[TextRegion]:
+        """An uncorroborated amount is always included, because a lost decimal point lowers no score."""
+        best_candidates: list[Candidate[int] | Candidate[str]] = [*self.amounts[:1]]
         for ranking in self.texts.values():
-            winners += [winner for winner in ranking[:1] if get_lowest_score(winner.box) < CERTAIN_SCORE]
-        return [winner.box.region for winner in winners if not winner.is_corroborated]
+            best_candidates += [
+                candidate for candidate in ranking[:1] if get_lowest_score(candidate.box) < HIGH_SCORE
+            ]
+        return [candidate.box.region for candidate in best_candidates if not candidate.is_corroborated]
 
 
 def extract_fields(page: Page, today: date) -> FieldCandidates:
     if classify_receipt(page) == "paper":
         return _extract_bill_fields(page, today)
-    return _extract_screen_fields(remove_asides(remove_system_text(page)), today)
+    return _extract_screen_fields(remove_boilerplate(remove_system_text(page)), today)
 
 
 def _extract_bill_fields(page: Page, today: date) -> FieldCandidates:

@@ -43,7 +43,7 @@ def split_labels(boxes: list[TextBox]) -> list[Segment]:
 
 
 def _is_note_value(box: TextBox, previous: Segment) -> bool:
-    """Tell "Remarks | Amount 5000" from the column headings "Purpose | Date"."""
+    """Distinguish "Remarks | Amount 5000" from the column headings "Purpose | Date"."""
     is_beside = abs(box.center_y - previous.box.center_y) < previous.box.height / 2
     return previous.role == "note" and is_beside and any(map(str.isdigit, box.text))
 
@@ -64,7 +64,7 @@ def _join_wrapped_label(upper: TextBox, lower: TextBox) -> Segment | None:
         return None
     text = f"{upper.text} {lower.text}"
     match = match_label(text)
-    # With more tolerance, "To Account" above "Date" would pass for "To Account Name".
+    # With more tolerance, "To Account" above "Date" would match "To Account Name".
     max_edit_distance = 0 if match_label(lower.text) or len(lower.text) == 1 else 1
     if match is None or match[1] > max_edit_distance or re.search(r"\d|:.*\w", text):
         return None
@@ -113,7 +113,7 @@ def _match_label_at(text: str, words: list[re.Match[str]], is_mid_line: bool) ->
 
 
 def _is_label_position(last_word: str, rest: str, is_mid_line: bool, is_exact: bool) -> bool:
-    """Tell a label from the same word inside a name or a sentence, such as "Time Out Cafe"."""
+    """Distinguish a label from the same word inside a name or a sentence, such as "Time Out Cafe"."""
     if is_exact and last_word.lower() in LABEL_ENDINGS:
         return True
     if SEPARATOR_PATTERN.fullmatch(rest):

@@ -10,7 +10,7 @@ from tsideb.extraction.image_loading import load_image
 from tsideb.extraction.layout import analyze_layout
 from tsideb.extraction.ocr_engine import LINE_HEIGHT, detect_lines, is_upside_down, recognize_line
 from tsideb.extraction.preprocessing import preprocess_image
-from tsideb.extraction.recognition import read_deferred_regions, recognize_text, reread_doubtful_regions
+from tsideb.extraction.recognition import read_deferred_regions, recognize_text, reread_low_confidence_regions
 from tsideb.extraction.results import build_extraction
 from tsideb.extraction.schemas import Extraction
 
@@ -31,10 +31,10 @@ def extract_receipt(data: bytes) -> Extraction:
     regions = recognize_text(pixels)
     candidates = extract_fields(analyze_layout(regions), today)
     # With its total and date certain, a bill can only lack details that are printed next to each other.
-    anchor_regions = candidates.list_text_regions() if candidates.is_certain_bill() else regions
+    anchor_regions = candidates.list_text_regions() if candidates.is_high_confidence_bill() else regions
     regions = read_deferred_regions(pixels, regions, anchor_regions)
     candidates = extract_fields(analyze_layout(regions), today)
-    regions = reread_doubtful_regions(pixels, regions, candidates.list_doubtful_regions())
+    regions = reread_low_confidence_regions(pixels, regions, candidates.list_low_confidence_regions())
     candidates = extract_fields(analyze_layout(regions), today)
     height, width = pixels.shape
     return build_extraction(candidates, (width, height))

@@ -11,7 +11,7 @@ from rapidfuzz.distance import Editops, Levenshtein
 from tsideb.extraction.text_boxes import Reading
 
 ASCII_EQUIVALENTS = str.maketrans("•●∙・\u00d7\u2013\u2014\u2212\u2018\u2019…", "****X---''.")
-LOOK_ALIKE_CHARACTERS = str.maketrans("oil,", "011.")
+HOMOGLYPHS = str.maketrans("oil,", "011.")
 NUMBER_PART_PATTERN = re.compile(r"\d|(?<=\d)\.\d\d?\b")
 MIN_USEFUL_SCORE = 0.4
 """A character with a lower mean score counts against its reading."""
@@ -32,11 +32,12 @@ def merge_readings(readings: Sequence[Reading]) -> Reading:
     def measure_support(reading: Reading) -> float:
         return sum(score - MIN_USEFUL_SCORE for other in readings for score in _align_scores(reading, other))
 
-    winner = max(readings, key=measure_support)
+    best_reading = max(readings, key=measure_support)
     scores = [
-        map(min, _align_scores(winner, other), _limit_scores_at_gaps(winner, other)) for other in readings
+        map(min, _align_scores(best_reading, other), _limit_scores_at_gaps(best_reading, other))
+        for other in readings
     ]
-    return Reading(winner.text, tuple(map(fmean, zip(*scores, strict=True))))
+    return Reading(best_reading.text, tuple(map(fmean, zip(*scores, strict=True))))
 
 
 def _align_scores(reading: Reading, other: Reading) -> list[float]:
@@ -59,5 +60,6 @@ def _limit_scores_at_gaps(reading: Reading, other: Reading) -> list[float]:
 
 
 def _list_edits(reading: Reading, other: Reading) -> Editops:
-    text, other_text = (each.text.lower().translate(LOOK_ALIKE_CHARACTERS) for each in (reading, other))
+    text = reading.text.lower().translate(HOMOGLYPHS)
+    other_text = other.text.lower().translate(HOMOGLYPHS)
     return Levenshtein.editops(text, other_text)

@@ -1,4 +1,4 @@
-"""Reads the detected lines: those that matter once, and doubtful ones again."""
+"""Reads the detected lines: relevant ones once, and low-confidence ones again."""
 
 from dataclasses import replace
 from itertools import accumulate
@@ -26,7 +26,7 @@ CHARACTER_WIDTH = 15
 """Pixels of the crop. The model drops characters that are narrower."""
 WIDTH_SCALE_RANGE = (0.6, 1.2)
 MIN_FONT_SAMPLE_LENGTH = 8
-DOUBTFUL_SCORE = 0.8
+REREAD_SCORE_THRESHOLD = 0.8
 SECOND_READ_STYLES = (
     CropStyle(width_scale=1.35, margin_x=0.3, margin_y=0.1),
     CropStyle(width_scale=1.2, margin_x=0.2, margin_y=0.02, blur_sigma=1.2),
@@ -43,8 +43,8 @@ def recognize_text(pixels: MatLike) -> list[TextRegion]:
     regions = _keep_largest_regions(regions)
     selected = set(regions)
     if _is_dense(regions):
-        lone_regions = [row[0].region for row in group_rows(regions) if len(row) == 1]
-        selected -= {region for region in lone_regions if region.aspect_ratio > MIN_DEFERRED_ASPECT_RATIO}
+        isolated_regions = [row[0].region for row in group_rows(regions) if len(row) == 1]
+        selected -= {region for region in isolated_regions if region.aspect_ratio > MIN_DEFERRED_ASPECT_RATIO}
     return _read_regions(pixels, regions, selected)
 
 
@@ -63,15 +63,17 @@ def read_deferred_regions(
     return _read_regions(pixels, regions, selected)
 
 
-def reread_doubtful_regions(
+def reread_low_confidence_regions(
     pixels: MatLike, regions: list[TextRegion], field_regions: list[TextRegion]
 ) -> list[TextRegion]:
     """Read `field_regions` again and, unless the page is dense, its worst lines."""
     selected = set(field_regions)
     remaining_cost: float = 0 if _is_dense(regions) else SECOND_READ_COST
     for region in sorted(regions, key=lambda region: get_lowest_score(region.reading)):
-        is_doubtful = len(region.reading.text) > 1 and get_lowest_score(region.reading) < DOUBTFUL_SCORE
-        if is_doubtful and region.aspect_ratio <= remaining_cost:
+        has_low_score = (
+            len(region.reading.text) > 1 and get_lowest_score(region.reading) < REREAD_SCORE_THRESHOLD
+        )
+        if has_low_score and region.aspect_ratio <= remaining_cost:
             selected.add(region)
             remaining_cost -= region.aspect_ratio
     return [_reread_region(pixels, region) if region in selected else region for region in regions]

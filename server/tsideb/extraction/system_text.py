@@ -27,16 +27,16 @@ def remove_system_text(page: Page) -> Page:
     return Page(rows[_count_notification_rows(rows) :])
 
 
-def remove_asides(page: Page) -> Page:
+def remove_boilerplate(page: Page) -> Page:
     """Return `page` without advertisements and help text."""
-    rows = [[_truncate_at_aside(box) for box in row] for row in page.rows]
+    rows = [[_truncate_at_boilerplate(box) for box in row] for row in page.rows]
     return Page([[box for box in row if box.text] for row in rows])
 
 
-def _truncate_at_aside(box: TextBox) -> TextBox:
+def _truncate_at_boilerplate(box: TextBox) -> TextBox:
     """Keep "Payment failed." of "Payment failed. If debited, ..."."""
     for clause in CLAUSE_BOUNDARY_PATTERN.split(box.text):
-        if has_keyword(clause, KEYWORDS["aside"]):
+        if has_keyword(clause, KEYWORDS["boilerplate"]):
             return box.slice_text(0, box.text.index(clause))
     return box
 

@@ -1,4 +1,4 @@
-"""Recognised text with its geometry, as the stages pass it on."""
+"""Recognised text with its geometry, shared by the stages."""
 
 import math
 from dataclasses import dataclass, replace

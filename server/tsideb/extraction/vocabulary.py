@@ -26,7 +26,7 @@ Role = Literal[
     "other",
 ]
 
-LOOK_ALIKE_LETTERS = str.maketrans("01l", "oii")
+LETTER_HOMOGLYPHS = str.maketrans("01l", "oii")
 MAX_KEYWORD_WORD_COUNT = 3
 LABEL_CHARACTERS_PER_ERROR = 6
 MIN_FUZZY_KEYWORD_LENGTH = 8
@@ -46,7 +46,7 @@ class Vocabulary(BaseModel):
 
 
 def normalize_phrase(text: str) -> str:
-    return re.sub(r"[^a-z0-9#]", "", text.lower()).translate(LOOK_ALIKE_LETTERS)
+    return re.sub(r"[^a-z0-9#]", "", text.lower()).translate(LETTER_HOMOGLYPHS)
 
 
 VOCABULARY = Vocabulary.model_validate(

@@ -1,4 +1,4 @@
-"""Adds the server's own findings to the owner's review list."""
+"""Creates the review items that originate on the server."""
 
 from collections.abc import Mapping
 from uuid import UUID, uuid4

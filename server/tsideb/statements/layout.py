@@ -45,7 +45,7 @@ def detect_layout(rows: list[Row]) -> Layout:
 
 
 def detect_columns(layout: Layout) -> StatementColumns:
-    """An amount column stays unassigned when nothing tells its credits from its debits."""
+    """An amount column stays unassigned when nothing distinguishes its credits from its debits."""
     columns = match_headings(layout.headings)
     if columns.amount is not None and columns.credit is None:
         direction_index = _find_direction_column(layout, columns.amount)

@@ -121,7 +121,6 @@ def _follow_adjustments(total: int, later_lines: list[BillLine]) -> Iterator[int
         if is_result and value != total and value in reachable_totals:
             yield value
         signs = ADJUSTMENT_SIGNS.get(line.role, (0,))
-        reachable_totals = {reached + sign * value for reached, sign in product(reachable_totals, signs)} - {
-            0
-        }
+        reachable_totals = {reached + sign * value for reached, sign in product(reachable_totals, signs)}
+        reachable_totals.discard(0)
         previous_role = line.role

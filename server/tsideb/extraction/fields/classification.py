@@ -1,4 +1,4 @@
-"""Tells a paper bill from a payment screen, and reads the payment's state."""
+"""Distinguishes a paper bill from a payment screen, and reads the payment's state."""
 
 from tsideb.extraction.entries import Entry
 from tsideb.extraction.layout import Page, join_text
@@ -42,7 +42,7 @@ def find_bill_state(page: Page) -> PaymentState | None:
 
 
 def _has_separate_value(entry: Entry) -> bool:
-    """Tell "To: Agro Processing" from the sentence "Payment to Karma processing"."""
+    """Distinguish "To: Agro Processing" from the sentence "Payment to Karma processing"."""
     if entry.label is None or not entry.values or has_keyword(entry.values[0].text, KEYWORDS["failed"]):
         return False
     return not entry.is_mid_line and (
@@ -51,7 +51,7 @@ def _has_separate_value(entry: Entry) -> bool:
 
 
 def _list_state_boxes(entry: Entry) -> list[TextBox]:
-    """Leave out what only resembles a state: "Processing fee", a remark, a shop called "Success Store"."""
+    """Exclude what only resembles a state: "Processing fee", a remark, a shop called "Success Store"."""
     if entry.label is None or (entry.role == "other_amount" and not entry.is_mid_line):
         return entry.values
     is_name = entry.role in ("payer", "payee") and _has_separate_value(entry)

@@ -75,11 +75,11 @@ def _parse_dates(box: TextBox, today: date) -> Iterator[tuple[date, TextBox, flo
     for pattern, evidence in EVIDENCE_BY_PATTERN.items():
         for match in re.finditer(pattern, text, re.IGNORECASE):
             if value := _build_date(match, today):
-                yield value, _clear_letter_doubt(box.slice_text(*match.span())), evidence
+                yield value, _ignore_letter_scores(box.slice_text(*match.span())), evidence
                 text = text.replace(match[0], "|" * len(match[0]))
 
 
-def _clear_letter_doubt(box: TextBox) -> TextBox:
+def _ignore_letter_scores(box: TextBox) -> TextBox:
     """The letters spell a month, so a low score only means that their case is uncertain."""
     pairs = zip(box.text, box.scores, strict=True)
     return replace(box, scores=tuple(1 if character.isalpha() else score for character, score in pairs))

@@ -2,10 +2,10 @@
 
 import re
 
-LOOK_ALIKE_DIGITS = str.maketrans("OoIl", "0011")
+DIGIT_HOMOGLYPHS = str.maketrans("OoIl", "0011")
 NUMBER_PATTERN = re.compile(r"(?<![A-Za-z\d])(?=[OoIl.,]*\d)[\dOoIl][\dOoIl.,]*(?![A-Za-z\d])")
 
 
 def repair_digits(text: str) -> str:
     """Replace O and I in words that otherwise hold only digits. The length of `text` is kept."""
-    return NUMBER_PATTERN.sub(lambda match: match[0].translate(LOOK_ALIKE_DIGITS), text)
+    return NUMBER_PATTERN.sub(lambda match: match[0].translate(DIGIT_HOMOGLYPHS), text)

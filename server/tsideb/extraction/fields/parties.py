@@ -5,7 +5,7 @@ from itertools import pairwise, takewhile
 
 from tsideb.extraction.confidence import Candidate, rank_candidates
 from tsideb.extraction.entries import Entry
-from tsideb.extraction.fields.digits import LOOK_ALIKE_DIGITS
+from tsideb.extraction.fields.digits import DIGIT_HOMOGLYPHS
 from tsideb.extraction.text_boxes import TextBox
 from tsideb.extraction.vocabulary import KEYWORDS, VOCABULARY, Role, has_keyword
 
@@ -71,7 +71,7 @@ def find_payee_account_ending(entries: list[Entry]) -> list[Candidate[str]]:
     candidates = []
     for entry in entries:
         if entry.role == "payee" and (box := _find_account_ending(entry)):
-            candidates.append(Candidate(box.text.translate(LOOK_ALIKE_DIGITS), box, _get_evidence(entry)))
+            candidates.append(Candidate(box.text.translate(DIGIT_HOMOGLYPHS), box, _get_evidence(entry)))
     return rank_candidates(candidates)
 
 
@@ -80,7 +80,7 @@ def _get_evidence(entry: Entry) -> float:
 
 
 def _is_interface_text(text: str, is_first_line: bool) -> bool:
-    """Tell a button or a sentence from a name. The line next to the label may be "Success Store"."""
+    """Distinguish a button or a sentence from a name. The line next to the label may be "Success Store"."""
     words = text.split()
     if is_first_line and len(words) > 1:
         return False

@@ -18,7 +18,7 @@ RRN_PATTERN = re.compile(r"(?<![\w+])\d{12}(?![\w@])")
 MALFORMED_RRN_PATTERN = re.compile(r"\d{1,11}|\d{13}")
 RRN_FORMAT_EVIDENCE = 0.7
 DATED_RRN_EVIDENCE = 0.85
-DOUBTFUL_EVIDENCE = 0.35
+LOW_EVIDENCE = 0.35
 MIN_REFERENCE_LENGTH = 4
 MIN_WRAPPED_LINE_LENGTH = 8
 
@@ -34,7 +34,7 @@ def find_screen_references(entries: list[Entry], printed_dates: list[str]) -> li
         if RRN_PATTERN.fullmatch(value):
             evidence = add_evidence(evidence, RRN_FORMAT_EVIDENCE)
         elif entry.role == "rrn" and MALFORMED_RRN_PATTERN.fullmatch(value):
-            evidence = DOUBTFUL_EVIDENCE
+            evidence = LOW_EVIDENCE
         candidates.append(Candidate(value, box, evidence))
     return rank_candidates(candidates)
 
@@ -57,7 +57,7 @@ def _find_rrns_by_format(entries: list[Entry], printed_dates: list[str]) -> list
                 if match[0].startswith(prefixes):
                     candidates.append(Candidate(match[0], box.slice_text(*match.span()), DATED_RRN_EVIDENCE))
                 elif entry.role is None:
-                    candidates.append(Candidate(match[0], box.slice_text(*match.span()), DOUBTFUL_EVIDENCE))
+                    candidates.append(Candidate(match[0], box.slice_text(*match.span()), LOW_EVIDENCE))
     return candidates
 
 

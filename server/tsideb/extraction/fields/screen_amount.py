@@ -76,7 +76,7 @@ def _is_alone_in_box(amount: Amount, box: TextBox) -> bool:
 
 
 def _drop_misread_rupee_sign(candidate: Candidate[int]) -> Iterator[Candidate[int]]:
-    """Yield a rival without the leading digit, where that digit may be a rupee sign."""
+    """Yield an alternative without the leading digit, where that digit may be a rupee sign."""
     box = candidate.box
     if MISREAD_RUPEE_PATTERN.match(box.text) and box.scores[0] < MIN_LEADING_DIGIT_SCORE:
         for amount in find_amounts(box.slice_text(1)):
