@@ -1,28 +1,21 @@
 """Reads each transaction row as a credit, a debit or an unreadable row."""
 
-import re
-from collections.abc import Iterator
 from datetime import date
-from itertools import pairwise
 
 from tsideb.errors import ApiError, ErrorCode
 from tsideb.statements.amounts import CellAmount, Direction, is_blank_amount, parse_amount, parse_direction
-from tsideb.statements.dates import find_dates, find_month_first_date, parse_date, parse_serial_date
+from tsideb.statements.dates import find_month_first_date, parse_date, parse_serial_date
 from tsideb.statements.layout import Layout
+from tsideb.statements.period import find_period
 from tsideb.statements.row_filter import filter_transaction_rows
 from tsideb.statements.schemas import (
     RowErrorCode,
     StatementColumns,
     StatementContents,
     StatementCredit,
-    StatementPeriod,
     UnreadableRow,
 )
 from tsideb.statements.table import Row
-
-PERIOD_PATTERN = re.compile(r"\b(?:period|from|to|between)\b", re.IGNORECASE)
-PERIOD_START_PATTERN = re.compile(r"\b(?:from|start)\b", re.IGNORECASE)
-PERIOD_END_PATTERN = re.compile(r"\b(?:to|end)\b", re.IGNORECASE)
 
 
 class RowError(Exception):
@@ -52,7 +45,7 @@ def read_contents(layout: Layout, columns: StatementColumns) -> StatementContent
             statement_credits.append(
                 StatementCredit(date=row_date, amount=amount, description=description, reference=reference)
             )
-    period = _find_period(layout.title_rows, dates) if dates else None
+    period = find_period(layout.title_rows, dates) if dates else None
     return StatementContents(period=period, credits=statement_credits, unreadable_rows=unreadable_rows)
 
 
@@ -75,7 +68,7 @@ def _infer_default_direction(rows: list[Row], columns: StatementColumns) -> Dire
 
 
 def _check_cell_count(row: Row, column_count: int) -> None:
-    """An unquoted delimiter shifts the following cells, so that a debit could pass for a credit."""
+    """An unquoted delimiter shifts the following cells, so that a debit could be read as a credit."""
     if any(row.cells[column_count:]):
         raise RowError("extra_cells")
 
@@ -116,21 +109,3 @@ def _read_amount(cell: str) -> CellAmount:
     if amount := parse_amount(cell):
         return amount
     raise RowError("invalid_amount")
-
-
-def _find_period(title_rows: list[Row], row_dates: set[date]) -> StatementPeriod:
-    """Prefer a title's two dates that enclose every row, since a period can end on days without a row."""
-    for text in _list_period_texts(title_rows):
-        title_dates = sorted(find_dates(text))
-        if len(title_dates) == 2 and title_dates[0] <= min(row_dates) and max(row_dates) <= title_dates[1]:
-            return StatementPeriod(start_date=title_dates[0], end_date=title_dates[1])
-    return StatementPeriod(start_date=min(row_dates), end_date=max(row_dates))
-
-
-def _list_period_texts(title_rows: list[Row]) -> Iterator[str]:
-    """A period is stated in one cell, in one row, or in a start row above an end row."""
-    for row in title_rows:
-        yield from filter(PERIOD_PATTERN.search, [*row.cells, row.join_cells()])
-    for upper, lower in pairwise(row.join_cells() for row in title_rows):
-        if PERIOD_START_PATTERN.search(upper) and PERIOD_END_PATTERN.search(lower):
-            yield f"{upper} | {lower}"
