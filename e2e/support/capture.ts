@@ -27,7 +27,7 @@ function waitForStableLayout(page: Page): Promise<void> {
   });
 }
 
-/** Approximates a phone's 130% text size, which scales text but not icons. */
+/** Approximates a phone's 130% text size. An amount that a phone would shrink to fit is cut off here. */
 async function captureLargeText(page: Page, name: string): Promise<void> {
   const style = await page.addStyleTag({
     content: '[dir="auto"]:not([aria-hidden], [aria-hidden] > *) { zoom: 1.3 }',

@@ -5,7 +5,7 @@ import { type ColorName, type IconName, SPACING, type Tone } from '@/constants/t
 
 import { Card } from './card';
 import { Icon, IconTile, TILE_SIZE } from './icon';
-import { Column, Divider } from './layout';
+import { Column, Divider, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -37,23 +37,25 @@ export function ItemRow({
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Column grow>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(caption) && (
-          <Text variant="footnote" color="muted" numberOfLines={2}>
-            {caption}
+      <Row grow wrap justify="flex-end" style={styles.body}>
+        <Column style={styles.texts}>
+          <Text variant="strong" color={titleColor} numberOfLines={2}>
+            {title}
           </Text>
-        )}
-      </Column>
-      <Column align="flex-end" style={styles.trailing}>
-        {trailing === undefined && onPress ? (
-          <Icon name="chevron-forward" size={18} color="muted" />
-        ) : (
-          trailing
-        )}
-      </Column>
+          {Boolean(caption) && (
+            <Text variant="footnote" color="muted" numberOfLines={2}>
+              {caption}
+            </Text>
+          )}
+        </Column>
+        <Column align="flex-end" style={styles.trailing}>
+          {trailing === undefined && onPress ? (
+            <Icon name="chevron-forward" size={18} color="muted" />
+          ) : (
+            trailing
+          )}
+        </Column>
+      </Row>
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -95,5 +97,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  body: { columnGap: SPACING.sm },
+  // A trailing amount that would leave the texts less than this moves to a line of its own.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   trailing: { gap: 2 },
 });
