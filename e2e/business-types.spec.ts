@@ -16,7 +16,7 @@ test.describe('retail', { tag: '@business-types' }, () => {
       await app.pressKeys('1.5×');
       await salePage.addItem('Red rice');
       await app.pressKeys('3×45');
-      await app.pressButton('Change');
+      await app.pressButton('Change due');
       await app.pressButton('Nu 500.00');
       await app.pressButton('Save sale', app.getDialog('Cash received'));
       await expect(app.getText('Sale of Nu 330.00 saved. Give Nu 170.00 change.')).toBeVisible();

@@ -153,15 +153,15 @@ test.describe('ledger', { tag: '@ledger' }, () => {
         { billNumber: 'B-3', amount: 4_000_00, ageInDays: 5 },
       ]);
       await app.signIn(shop);
-      await expect(app.getFigure('Over 60 days late')).toContainText('Nu 1,000.00');
+      await expect(app.getFigure('Over 60 days overdue')).toContainText('Nu 1,000.00');
 
-      await app.pressButton('Collect payment');
+      await app.pressButton('Record repayment');
       await app.getRow('Subba Store', app.getDialog('Choose a buyer')).click();
       await app.pressKeys('1500');
       await app.pressButton('Save repayment');
       await app.pressButton('Done');
 
-      await expect(app.getFigure('Over 60 days late')).toContainText('Nu 0.00');
+      await expect(app.getFigure('Over 60 days overdue')).toContainText('Nu 0.00');
       await expect(app.getFigure('Not due')).toContainText('Nu 5,500.00');
       await new LedgerPage(app).openLedger('Subba Store', 'Buyers');
       await expect(app.getRow('Bill B-')).toHaveText([

@@ -72,7 +72,7 @@ test('ledger and repayment', async ({ app, shop }) => {
   await captureScreen(app, 'repayment-picker');
   await app.getRow('Add customer').click();
   await captureScreen(app, 'repayment-new-customer');
-  await app.pressButton('Back', app.getDialog('Add customer'));
+  await app.pressButton('Close', app.getDialog('Add customer'));
   await app.getRow('Karma Wangmo').click();
   await app.pressKeys('1500');
   await app.selectOption('Bank');

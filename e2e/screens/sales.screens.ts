@@ -18,7 +18,7 @@ test('retail sale entry', async ({ app }) => {
   await app.getRow('2 items').click();
   await captureScreen(app, 'sale-retail-lines');
   await salePage.closeSheet();
-  await app.pressButton('Change');
+  await app.pressButton('Change due');
   await app.pressButton('Nu 500.00');
   await captureScreen(app, 'sale-retail-change');
   await salePage.closeSheet('Close');

@@ -35,7 +35,7 @@ export function CatalogItemSheet({ item, onArchive, onClose }: CatalogItemSheetP
   const { t } = useTranslation(['catalog', 'common']);
   const { settings, terms } = useShop();
   const [lastSavedName, setLastSavedName] = useState<string | null>(null);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: yupResolver(catalogItemSchema),
     defaultValues: formatItemValues(item, settings.saleCategories[0]),
   });
@@ -53,7 +53,7 @@ export function CatalogItemSheet({ item, onArchive, onClose }: CatalogItemSheetP
   });
 
   return (
-    <Sheet title={t(item ? 'edit' : 'add', terms)} onClose={onClose}>
+    <Sheet title={t(item ? 'edit' : 'add', terms)} hasUnsavedInput={formState.isDirty} onClose={onClose}>
       {lastSavedName !== null && <Notice tone="positive" message={t('saved', { name: lastSavedName })} />}
       <FormTextField control={control} name="name" label={t('form.name')} />
       <Row gap="sm" align="flex-start">

@@ -1,61 +1,50 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { maskPhone } from '@/components/forms/masks';
 import { Button } from '@/components/ui/button';
+import { NoResults } from '@/components/ui/empty-state';
 import { ItemRow } from '@/components/ui/item-row';
-import { ContentColumn, Row } from '@/components/ui/layout';
+import { ContentColumn } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { SearchField } from '@/components/ui/text-field';
 import type { PageCursor } from '@/db/paging';
 import { listCustomerAccounts } from '@/db/repositories/customer-accounts';
-import { toPhoneSearchDigits } from '@/domain/phone';
 import { useLocalPages } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
-import { ContactFields } from './contact-fields';
 import { CustomerRow } from './customer-row';
-import { customerSchema, EMPTY_CUSTOMER_VALUES } from './customer-schema';
-import { useCreateCustomer } from './use-create-customer';
+import { NewCustomerSheet } from './new-customer-sheet';
 
-interface NewCustomerFormProps {
-  /** Becomes the initial phone when it consists of digits, and the initial name otherwise. */
-  search: string;
-  onSaved: (customerId: string) => void;
-  onCancel: () => void;
+interface CustomerSearchProps {
+  onSelect: (customerId: string) => void;
+  onAdd?: (search: string) => void;
 }
 
-function NewCustomerForm({ search, onSaved, onCancel }: NewCustomerFormProps): ReactNode {
-  const { t } = useTranslation(['customers', 'common']);
-  const { terms } = useShop();
-  const searchValues = toPhoneSearchDigits(search) === null ? { name: search } : { phone: maskPhone(search) };
-  const form = useForm({
-    resolver: yupResolver(customerSchema),
-    defaultValues: { ...EMPTY_CUSTOMER_VALUES, ...searchValues },
-  });
-  const createCustomer = useCreateCustomer((customer) => onSaved(customer.id));
-  return (
-    <ContentColumn gap="lg">
-      <ContactFields form={form} />
-      <Row gap="sm">
-        <Button size="large" variant="outline" label={t('common:actions.back')} onPress={onCancel} />
-        <Button size="large" grow label={t('form.save', terms)} onPress={form.handleSubmit(createCustomer)} />
-      </Row>
-    </ContentColumn>
-  );
-}
-
-function SearchResults({ search, onSelect }: { search: string; onSelect: (id: string) => void }): ReactNode {
+/** Holds `search` inside the sheet's portal, which would deliver it to the input one render late. */
+function CustomerSearch({ onSelect, onAdd }: CustomerSearchProps): ReactNode {
   const { t } = useTranslation('customers');
+  const { terms } = useShop();
+  const [search, setSearch] = useState('');
   const query = useLocalPages(['customerPicker', search], (context, cursor: PageCursor | null) =>
     listCustomerAccounts(context, { search, filter: 'all', sort: 'recent' }, cursor),
   );
   return (
     <>
+      <ContentColumn>
+        <SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />
+      </ContentColumn>
+      {onAdd && (
+        <ItemRow
+          icon="person-add"
+          title={t('add', terms)}
+          titleColor="accent"
+          caption={search.trim()}
+          onPress={() => onAdd(search.trim())}
+        />
+      )}
+      {!onAdd && query.data?.length === 0 && <NoResults onClear={() => setSearch('')} />}
       <QueryView query={query}>
         {(accounts) =>
           accounts.map((account) => (
@@ -74,13 +63,17 @@ interface CustomerPickerSheetProps {
   /** Called after `onClose`, as in `OptionSheet`. */
   onSelect: (customerId: string) => void;
   onClose: () => void;
+  canAddCustomer?: boolean;
 }
 
-export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetProps): ReactNode {
+export function CustomerPickerSheet({
+  onSelect,
+  onClose,
+  canAddCustomer = true,
+}: CustomerPickerSheetProps): ReactNode {
   const { t } = useTranslation('customers');
   const { terms } = useShop();
-  const [search, setSearch] = useState('');
-  const [isAdding, setIsAdding] = useState(false);
+  const [newCustomer, setNewCustomer] = useState<{ search: string } | null>(null);
 
   function selectCustomer(customerId: string): void {
     Keyboard.dismiss();
@@ -88,29 +81,16 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
     onSelect(customerId);
   }
 
+  if (newCustomer)
+    return (
+      <NewCustomerSheet {...newCustomer} onSaved={selectCustomer} onClose={() => setNewCustomer(null)} />
+    );
   return (
-    <Sheet title={t(isAdding ? 'add' : 'picker.title', terms)} onClose={onClose} isFlush isTall>
-      {isAdding ? (
-        <NewCustomerForm
-          search={search.trim()}
-          onSaved={selectCustomer}
-          onCancel={() => setIsAdding(false)}
-        />
-      ) : (
-        <>
-          <ContentColumn>
-            <SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />
-          </ContentColumn>
-          <ItemRow
-            icon="person-add"
-            title={t('add', terms)}
-            titleColor="accent"
-            caption={search.trim()}
-            onPress={() => setIsAdding(true)}
-          />
-          <SearchResults search={search} onSelect={selectCustomer} />
-        </>
-      )}
+    <Sheet title={t('picker.title', terms)} onClose={onClose} isFlush isTall>
+      <CustomerSearch
+        onSelect={selectCustomer}
+        onAdd={canAddCustomer ? (search) => setNewCustomer({ search }) : undefined}
+      />
     </Sheet>
   );
 }

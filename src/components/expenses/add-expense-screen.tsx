@@ -1,11 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactNode, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useKeypadAmount } from '@/components/forms/use-keypad-amount';
 import { goBack } from '@/components/navigation/go-back';
 import { CategoryChips } from '@/components/transactions/category-chips';
+import { describeDetails } from '@/components/transactions/describe-details';
 import { MethodControl } from '@/components/transactions/method-control';
 import { Button } from '@/components/ui/button';
 import { Keypad } from '@/components/ui/keypad';
@@ -45,7 +46,9 @@ export function AddExpenseScreen(): ReactNode {
   const { field: category } = useController({ control, name: 'category' });
   const keypad = useKeypadAmount();
   const [isDetailsOpen, setIsDetailsOpen] = useState(false);
-  const markSaved = useDiscardGuard(keypad.expression !== '');
+  const { supplierName, ...details } = useWatch({ control });
+  const caption = describeDetails(details, today);
+  const markSaved = useDiscardGuard([keypad.expression, supplierName, caption].some(Boolean));
 
   const saveExpense = useLocalMutation(createExpense, (expense) => {
     markSaved();
@@ -74,7 +77,7 @@ export function AddExpenseScreen(): ReactNode {
   );
 
   return (
-    <Page title={t('title')} footer={footer}>
+    <Page title={t('title')} caption={caption} footer={footer}>
       <KeypadDisplay {...keypad} hint={method.value === 'credit' ? t('creditHint') : undefined} />
       <Column gap="xs">
         <CategoryChips

@@ -24,13 +24,14 @@ import { InitialBalanceRow, LedgerEntryRow } from './ledger-rows';
 
 function EntryButtons({ customerId }: { customerId: string }): ReactNode {
   const { t } = useTranslation('customers');
+  const { terms } = useShop();
   return (
     <Row gap="sm" align="stretch">
       <Button
         size="large"
         grow
         variant="warning"
-        label={t('ledger.addCreditSale')}
+        label={t('ledger.addCreditSale', terms)}
         onPress={() => router.push(`/sales/new?customerId=${customerId}&method=credit`)}
       />
       <Button

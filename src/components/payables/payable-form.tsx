@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { FormAmountField, FormDateField, FormTextField } from '@/components/forms/form-fields';
+import { formatOptionalAmount } from '@/components/forms/optional-amount';
 import { amountRule, createOptionalTextRule, createRequiredTextRule } from '@/components/forms/rules';
 import { goBack } from '@/components/navigation/go-back';
 import { Button } from '@/components/ui/button';
@@ -16,7 +17,7 @@ import type { WriteContext } from '@/db/context';
 import type { PayableFields } from '@/db/repositories/payables';
 import { addToDate } from '@/domain/dates';
 import { MAX_LENGTH } from '@/domain/limits';
-import { formatAmount, formatAmountInput, parseAmount } from '@/domain/money';
+import { formatAmount, parseAmount } from '@/domain/money';
 import { showToast } from '@/feedback/toast';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
@@ -55,7 +56,7 @@ export function PayableForm({
     resolver: yupResolver(schema),
     defaultValues: {
       supplierName: initialFields.supplierName,
-      amount: initialFields.amount === 0 ? '' : formatAmountInput(initialFields.amount),
+      amount: formatOptionalAmount(initialFields.amount),
       dueDate: initialFields.dueDate,
       note: initialFields.note ?? '',
     },

@@ -38,7 +38,7 @@ export function PaymentSheet({ payable, isPartPayment, onClose }: PaymentSheetPr
   const { expenseCategories } = useShop().settings;
   const { supplierName, remainingAmount } = payable;
   const remaining = { amount: formatAmount(remainingAmount) };
-  const { control, handleSubmit, setError } = useForm<InferType<typeof schema>>({
+  const { control, handleSubmit, setError, formState } = useForm<InferType<typeof schema>>({
     resolver: yupResolver(schema),
     defaultValues: {
       amount: isPartPayment ? '' : formatAmountInput(remainingAmount),
@@ -61,7 +61,11 @@ export function PaymentSheet({ payable, isPartPayment, onClose }: PaymentSheetPr
   });
 
   return (
-    <Sheet title={t(isPartPayment ? 'payment.payPart' : 'payment.markPaid')} onClose={onClose}>
+    <Sheet
+      title={t(isPartPayment ? 'payment.payPart' : 'payment.markPaid')}
+      hasUnsavedInput={formState.dirtyFields.amount}
+      onClose={onClose}
+    >
       {isPartPayment ? (
         <FormAmountField
           control={control}

@@ -1,12 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getBalanceState } from '@/components/customers/customer-labels';
 import { CustomerPickerSheet } from '@/components/customers/customer-picker-sheet';
 import { useCustomerAccount } from '@/components/customers/use-customer-account';
 import { useKeypadAmount } from '@/components/forms/use-keypad-amount';
+import { describeDetails } from '@/components/transactions/describe-details';
 import { MethodControl } from '@/components/transactions/method-control';
 import { Button } from '@/components/ui/button';
 import { Keypad } from '@/components/ui/keypad';
@@ -21,6 +22,7 @@ import { MONEY_METHODS, type MoneyMethod, type Transaction } from '@/domain/reco
 import { requestConfirmation } from '@/feedback/prompts';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
+import { useShop } from '@/hooks/use-shop';
 import { i18n } from '@/locales';
 
 import { PayerCard } from './payer-card';
@@ -68,6 +70,7 @@ export function RepaymentForm({ initialCustomerId, isAdvance, onSaved }: Repayme
     resolver: yupResolver(repaymentDetailsSchema),
     defaultValues: { note: '', reference: '', date: null },
   });
+  const caption = describeDetails(useWatch({ control }), useShop().today);
   useDiscardGuard(formState.isDirty || keypad.expression !== '');
   const saveTransaction = useLocalMutation(createTransaction, onSaved);
 
@@ -97,7 +100,11 @@ export function RepaymentForm({ initialCustomerId, isAdvance, onSaved }: Repayme
   );
 
   return (
-    <Page title={t(isAdvance ? 'repayment.takeAdvance' : 'repayment.title')} footer={footer}>
+    <Page
+      title={t(isAdvance ? 'repayment.takeAdvance' : 'repayment.title')}
+      caption={caption}
+      footer={footer}
+    >
       <PayerCard
         account={account}
         onChangePayer={() => setOpenSheet('payer')}

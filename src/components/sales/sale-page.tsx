@@ -2,8 +2,9 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeDetails } from '@/components/transactions/describe-details';
 import { Button, type IconButtonProps } from '@/components/ui/button';
-import { formatDayLabel, formatShortDate } from '@/components/ui/date-labels';
+import { formatShortDate } from '@/components/ui/date-labels';
 import { Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { sumByMethod } from '@/domain/sale-draft';
@@ -27,7 +28,7 @@ function SaleButtons({ form }: SaleFormProps): ReactNode {
         <Button
           size="large"
           variant="outline"
-          label={t('change.open')}
+          label={t('change.changeDue')}
           onPress={() => form.openSheet({ name: 'change' })}
         />
       )}
@@ -48,13 +49,11 @@ interface SalePageProps extends SaleFormProps {
 export function SalePage({ form, billNumber, action, controls, children }: SalePageProps): ReactNode {
   const { t } = useTranslation(['sales', 'common']);
   const { terms, today } = useShop();
-  const { date, dueDate, method, reference, note } = form.draft;
+  const { dueDate, method } = form.draft;
   const captionParts = [
     billNumber,
-    date && formatDayLabel(date, today),
     method === 'credit' && dueDate && t('payment.dueOn', { date: formatShortDate(dueDate, today) }),
-    reference,
-    note,
+    describeDetails(form.draft, today),
   ];
   const detailsAction: IconButtonProps = {
     icon: 'create-outline',

@@ -26,10 +26,7 @@ export function BillEntry({ form }: SaleFormProps): ReactNode {
   return (
     <SalePage form={form} billNumber={billNumber} controls={<CheckoutControls form={form} />}>
       <AccountCard form={form} />
-      <Section
-        title={t('items.title', terms)}
-        action={isEmpty ? undefined : { label: t('items.addLine'), onPress: openCatalog }}
-      >
+      <Section title={t('items.title', terms)}>
         {!isEmpty && <LineRows form={form} />}
         <Row gap="sm">
           <Button grow variant="secondary" icon="add" label={t('items.add', terms)} onPress={openCatalog} />

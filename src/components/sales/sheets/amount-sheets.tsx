@@ -39,7 +39,7 @@ export function DiscountSheet({ form }: SaleFormProps): ReactNode {
   }
 
   return (
-    <Sheet title={t('discount')} onClose={form.closeSheet}>
+    <Sheet title={t('discount')} hasUnsavedInput={amount !== form.draft.discount} onClose={form.closeSheet}>
       <Column gap="xs">
         <KeypadDisplay
           amount={amount}

@@ -19,9 +19,9 @@ import type { SaleFormProps } from '../use-sale-form';
 
 const MAX_ROW_COUNT = 40;
 
-export function CatalogSheet({ form }: SaleFormProps): ReactNode {
+/** Holds `search` inside the sheet's portal, which would deliver it to the input one render late. */
+function CatalogSearch({ form }: SaleFormProps): ReactNode {
   const { t } = useTranslation(['sales', 'catalog']);
-  const { terms } = useShop();
   const { crypto } = useServices();
   const [search, setSearch] = useState('');
   const query = useCatalog(search);
@@ -33,7 +33,7 @@ export function CatalogSheet({ form }: SaleFormProps): ReactNode {
   }
 
   return (
-    <Sheet title={t('items.add', terms)} onClose={form.closeSheet} isFlush isTall>
+    <>
       <ContentColumn>
         <SearchField placeholder={t('catalog:search')} value={search} onChangeText={setSearch} />
       </ContentColumn>
@@ -61,6 +61,16 @@ export function CatalogSheet({ form }: SaleFormProps): ReactNode {
           {t('items.moreHint', { count: hiddenCount })}
         </Text>
       )}
+    </>
+  );
+}
+
+export function CatalogSheet({ form }: SaleFormProps): ReactNode {
+  const { t } = useTranslation('sales');
+  const { terms } = useShop();
+  return (
+    <Sheet title={t('items.add', terms)} onClose={form.closeSheet} isFlush isTall>
+      <CatalogSearch form={form} />
     </Sheet>
   );
 }

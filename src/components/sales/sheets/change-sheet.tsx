@@ -25,7 +25,7 @@ function ChangeBanner({ changeDue }: { changeDue: number }): ReactNode {
   const { t } = useTranslation('sales');
   const { colors } = useTheme();
   const tone = changeDue < 0 ? 'warning' : 'positive';
-  const label = t(changeDue < 0 ? 'change.shortfall' : 'change.change');
+  const label = t(changeDue < 0 ? 'change.shortfall' : 'change.changeDue');
   return (
     <Row
       role="group"
@@ -53,7 +53,7 @@ export function ChangeSheet({ form }: SaleFormProps): ReactNode {
         <KeypadDisplay
           amount={tenderedAmount}
           expression={expression}
-          hint={t('change.due', { amount: formatAmount(cashDue) })}
+          hint={t('change.cashDue', { amount: formatAmount(cashDue) })}
         />
         <ChangeBanner changeDue={changeDue} />
         <ChipScroller>

@@ -21,7 +21,7 @@ const MAX_PRICE_LENGTH = 16;
 export function LineSheet({ form, line }: SaleFormProps & { line: SaleLine }): ReactNode {
   const { t } = useTranslation(['sales', 'common']);
   const { terms } = useShop();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: yupResolver(lineSchema),
     defaultValues: formatLineValues(line),
   });
@@ -29,7 +29,8 @@ export function LineSheet({ form, line }: SaleFormProps & { line: SaleLine }): R
   const isNew = !form.draft.lines.some(({ id }) => id === line.id);
 
   function stepQuantity(unitCount: number): void {
-    setValue('quantity', formatQuantity(addUnits(editedLine, unitCount).quantity), { shouldValidate: true });
+    const quantity = formatQuantity(addUnits(editedLine, unitCount).quantity);
+    setValue('quantity', quantity, { shouldDirty: true, shouldValidate: true });
   }
 
   function applyLine(newLine: SaleLine): void {
@@ -39,7 +40,11 @@ export function LineSheet({ form, line }: SaleFormProps & { line: SaleLine }): R
 
   const submitLine = handleSubmit((values) => applyLine(applyLineValues(line, values)));
   return (
-    <Sheet title={isNew ? t('items.add', terms) : t('line.editTitle')} onClose={form.closeSheet}>
+    <Sheet
+      title={isNew ? t('items.add', terms) : t('line.editTitle')}
+      hasUnsavedInput={formState.isDirty}
+      onClose={form.closeSheet}
+    >
       <FormTextField control={control} name="name" label={t('line.name')} />
       <Row gap="sm" align="flex-end">
         <Column grow>

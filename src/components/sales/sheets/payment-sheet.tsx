@@ -33,7 +33,7 @@ export function PaymentSheet({ form }: SaleFormProps): ReactNode {
   const { draft } = form;
   const { cash, bank, card } = draft.partPayments;
   const [method, setMethod] = useState(draft.method);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: yupResolver(schema),
     defaultValues: {
       cash: formatOptionalAmount(cash),
@@ -59,6 +59,7 @@ export function PaymentSheet({ form }: SaleFormProps): ReactNode {
   return (
     <Sheet
       title={draft.method === 'credit' ? t('payment.paidNow', terms) : t('payment.splitTitle')}
+      hasUnsavedInput={formState.isDirty}
       onClose={form.closeSheet}
     >
       <Text color="secondary">{t('payment.partsHint', { total: formatAmount(computeTotal(draft)) })}</Text>

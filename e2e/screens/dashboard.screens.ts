@@ -1,0 +1,16 @@
+import { TEST_LOGINS } from '@dev/test-logins';
+
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+for (const [businessType, login] of Object.entries(TEST_LOGINS)) {
+  test(`${businessType} dashboard from top to bottom`, async ({ app, page }) => {
+    await app.signIn(login);
+    await captureScreen(app, `dashboard-${businessType}-0`);
+    const sections = await page.getByRole('region').all();
+    for (const [index, section] of sections.entries()) {
+      await section.evaluate((element) => element.scrollIntoView());
+      await captureScreen(app, `dashboard-${businessType}-${index + 1}`);
+    }
+  });
+}
