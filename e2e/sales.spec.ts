@@ -88,6 +88,18 @@ test('a backdated sale is saved once with its details after a double tap', async
     .toMatchObject([{ category: 'Drinks', note: 'From the paper book', reference: 'Page 12' }]);
 });
 
+test('a typed price list item is discarded only after a confirmation', async ({ app, shop }) => {
+  await app.signIn(shop);
+  await app.openMenuItem('Price list');
+  await app.pressButton('Add item');
+  await app.getField('Name').fill('Doma');
+
+  await app.pressButton('Close', app.getDialog('Add item'));
+  await app.pressButton('Keep editing');
+
+  await expect(app.getField('Name')).toHaveValue('Doma');
+});
+
 test('changes to the price list appear among the quick items', async ({ app, shop }) => {
   const salePage = new SalePage(app);
   await shop.pushRecords('catalogItem', [

@@ -15,7 +15,7 @@ import { useShop } from '@/hooks/use-shop';
 
 import { ContactFields } from './contact-fields';
 import { CreditFields } from './credit-fields';
-import { CustomerRoute } from './customer-route';
+import { CustomerLoader } from './customer-loader';
 import {
   customerSchema,
   type CustomerValues,
@@ -54,5 +54,5 @@ function EditCustomerForm({ customer }: { customer: Customer }): ReactNode {
 }
 
 export function EditCustomerScreen(): ReactNode {
-  return <CustomerRoute>{(account) => <EditCustomerForm customer={account} />}</CustomerRoute>;
+  return <CustomerLoader>{(account) => <EditCustomerForm customer={account} />}</CustomerLoader>;
 }

@@ -1,11 +1,10 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountingAmount } from '@/components/ui/amount-text';
+import { HeadlineFigure } from '@/components/charts/headline-figure';
 import { GradientCard } from '@/components/ui/card';
-import { Column } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
-import { Text } from '@/components/ui/text';
 import { getOutstandingTotal, getOverdueAmount } from '@/db/repositories/receivables';
 import { formatAmount } from '@/domain/money';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -22,18 +21,17 @@ export function OutstandingCard(): ReactNode {
     <QueryView query={query}>
       {({ amount, customerCount, overdueAmount }) => (
         <GradientCard>
-          <Column role="group" aria-label={t('list.outstanding')}>
-            <Text variant="label" color="onAccentMuted">
-              {t('list.outstanding')}
-            </Text>
-            <CountingAmount amount={amount} variant="title" color="onAccent" />
-            <Text variant="footnote" color="onAccentMuted">
-              {customerCount === 0
+          <HeadlineFigure
+            label={t('list.outstanding')}
+            amount={amount}
+            variant="title"
+            caption={compact([
+              customerCount === 0
                 ? t('list.nobodyOwes')
-                : t('list.owingCount', { ...terms, count: customerCount })}
-              {overdueAmount > 0 && ` · ${t('overdueAmount', { amount: formatAmount(overdueAmount) })}`}
-            </Text>
-          </Column>
+                : t('list.owingCount', { ...terms, count: customerCount }),
+              overdueAmount > 0 && t('overdueAmount', { amount: formatAmount(overdueAmount) }),
+            ]).join(' · ')}
+          />
         </GradientCard>
       )}
     </QueryView>

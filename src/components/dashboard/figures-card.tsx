@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountingAmount } from '@/components/ui/amount-text';
+import { HeadlineFigure } from '@/components/charts/headline-figure';
 import { IconButton } from '@/components/ui/button';
 import { GradientCard } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
@@ -47,12 +47,7 @@ function Figures({ revenue, expenses, cashOnHand, creditOutstanding }: TodayFigu
   return (
     <GradientCard>
       <ShopHeading />
-      <Column role="group" aria-label={t('figures.revenue')}>
-        <Text variant="label" color="onAccentMuted">
-          {t('figures.revenue')}
-        </Text>
-        <CountingAmount amount={revenue} variant="display" color="onAccent" />
-      </Column>
+      <HeadlineFigure label={t('figures.revenue')} amount={revenue} />
       <Column gap="sm">
         <Row gap="sm">
           <FigureTile isOnAccent label={t('figures.expenses')} amount={expenses} />

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeCustomer } from '@/components/customers/customer-labels';
-import { CustomerRoute } from '@/components/customers/customer-route';
+import { CustomerLoader } from '@/components/customers/customer-loader';
 import { useDocumentSharing } from '@/components/documents/use-document-sharing';
 import { Button, type IconButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -103,5 +103,5 @@ function Ledger({ account }: { account: CustomerAccount }): ReactNode {
 }
 
 export function LedgerScreen(): ReactNode {
-  return <CustomerRoute>{(account) => <Ledger account={account} />}</CustomerRoute>;
+  return <CustomerLoader>{(account) => <Ledger account={account} />}</CustomerLoader>;
 }

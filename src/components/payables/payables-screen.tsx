@@ -3,16 +3,15 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountingAmount } from '@/components/ui/amount-text';
+import { HeadlineFigure } from '@/components/charts/headline-figure';
 import { GradientCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FigureTile } from '@/components/ui/figure-tile';
 import { FloatingButton } from '@/components/ui/floating-button';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { type ListGroup, PagedList } from '@/components/ui/paged-list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
 import { listOpenPayables, listPayablePage } from '@/db/repositories/payable-lists';
 import { formatAmount } from '@/domain/money';
 import { getPayableStatus, isPayableOpen, type PayableSummary } from '@/domain/payables';
@@ -27,14 +26,6 @@ const getSupplierKey = (payable: PayableSummary): string => payable.supplierName
 const sumRemaining = (payables: PayableSummary[] = []): number =>
   sumBy(payables, (payable) => payable.remainingAmount);
 
-function getSupplierGroup(payable: PayableSummary, openPayables: PayableSummary[]): ListGroup {
-  const supplierPayables = openPayables.filter((other) => getSupplierKey(other) === getSupplierKey(payable));
-  return {
-    title: (supplierPayables[0] ?? payable).supplierName,
-    summary: formatAmount(sumRemaining(supplierPayables)),
-  };
-}
-
 export function PayablesScreen(): ReactNode {
   const { t } = useTranslation('payables');
   const { today } = useShop();
@@ -46,9 +37,17 @@ export function PayablesScreen(): ReactNode {
       : { items: sortBy(listOpenPayables(context), [getSupplierKey]), nextCursor: null },
   );
   const payablesByStatus = groupBy(openPayables, (payable) => getPayableStatus(payable, today));
+  const payablesBySupplier = groupBy(openPayables, getSupplierKey);
 
-  function getGroup(payable: PayableSummary): ListGroup {
-    if (view === 'supplier') return getSupplierGroup(payable, openPayables);
+  function getSupplierGroup(payable: PayableSummary): ListGroup {
+    const supplierPayables = payablesBySupplier[getSupplierKey(payable)];
+    return {
+      title: (supplierPayables?.[0] ?? payable).supplierName,
+      summary: formatAmount(sumRemaining(supplierPayables)),
+    };
+  }
+
+  function getStatusGroup(payable: PayableSummary): ListGroup {
     const status = getPayableStatus(payable, today);
     return {
       title: t(`groups.${status}`),
@@ -59,12 +58,7 @@ export function PayablesScreen(): ReactNode {
   const header = (
     <>
       <GradientCard>
-        <Column role="group" aria-label={t('totalOwed')}>
-          <Text variant="label" color="onAccentMuted">
-            {t('totalOwed')}
-          </Text>
-          <CountingAmount amount={sumRemaining(openPayables)} variant="display" color="onAccent" />
-        </Column>
+        <HeadlineFigure label={t('totalOwed')} amount={sumRemaining(openPayables)} />
         <Row gap="sm">
           <FigureTile
             isOnAccent
@@ -94,7 +88,7 @@ export function PayablesScreen(): ReactNode {
       <PagedList
         query={query}
         header={header}
-        getGroup={getGroup}
+        getGroup={view === 'supplier' ? getSupplierGroup : getStatusGroup}
         renderItem={(payable) => <PayableRow payable={payable} isUnderSupplier={view === 'supplier'} />}
         hasTiles={view === 'dueDate'}
         empty={<EmptyState icon="calendar" title={t('empty.title')} message={t('empty.message')} />}

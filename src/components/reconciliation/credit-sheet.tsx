@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CustomerPickerSheet } from '@/components/customers/customer-picker-sheet';
-import { confirmOverpayment } from '@/components/repayments/repayment-form';
+import { confirmOverpayment } from '@/components/repayments/confirm-overpayment';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { formatShortDate } from '@/components/ui/date-labels';

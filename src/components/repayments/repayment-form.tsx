@@ -15,34 +15,17 @@ import { KeypadDisplay } from '@/components/ui/keypad-display';
 import { Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { Sheet } from '@/components/ui/sheet';
-import type { CustomerAccount } from '@/db/repositories/customer-accounts';
 import { createTransaction } from '@/db/repositories/transactions';
 import { formatAmount, formatAmountInput } from '@/domain/money';
 import { MONEY_METHODS, type MoneyMethod, type Transaction } from '@/domain/records';
-import { requestConfirmation } from '@/feedback/prompts';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
 import { useShop } from '@/hooks/use-shop';
 import { i18n } from '@/locales';
 
+import { confirmOverpayment } from './confirm-overpayment';
 import { PayerCard } from './payer-card';
 import { RepaymentDetailFields, type RepaymentDetails, repaymentDetailsSchema } from './repayment-details';
-
-export function confirmOverpayment({ name, balance }: CustomerAccount, amount: number): Promise<boolean> {
-  return requestConfirmation({
-    title: i18n.t('customers:overpayment.title'),
-    message: i18n.t(
-      balance > 0 ? 'customers:overpayment.message' : 'customers:overpayment.messageWithoutDebt',
-      {
-        name,
-        balance: formatAmount(balance),
-        excess: formatAmount(amount - Math.max(balance, 0)),
-      },
-    ),
-    confirmLabel: i18n.t('customers:overpayment.confirm'),
-    cancelLabel: i18n.t('customers:overpayment.cancel'),
-  });
-}
 
 function describeNewBalance(balance: number): string {
   const amount = formatAmount(Math.abs(balance));

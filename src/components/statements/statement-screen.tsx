@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CustomerRoute } from '@/components/customers/customer-route';
+import { CustomerLoader } from '@/components/customers/customer-loader';
 import { DocumentPaper } from '@/components/documents/document-paper';
 import { useDocumentSharing } from '@/components/documents/use-document-sharing';
 import { Column } from '@/components/ui/layout';
@@ -70,5 +70,5 @@ function CustomerStatement({ customer }: { customer: Customer }): ReactNode {
 
 /** With the route parameter `share=image`, the share sheet opens as soon as the statement is drawn. */
 export function StatementScreen(): ReactNode {
-  return <CustomerRoute>{(account) => <CustomerStatement customer={account} />}</CustomerRoute>;
+  return <CustomerLoader>{(account) => <CustomerStatement customer={account} />}</CustomerLoader>;
 }

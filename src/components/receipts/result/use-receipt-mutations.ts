@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { confirmOverpayment } from '@/components/repayments/repayment-form';
+import { confirmOverpayment } from '@/components/repayments/confirm-overpayment';
 import { findCustomerAccount } from '@/db/repositories/customer-accounts';
 import { createEntryFromReceipt, type EntryFromReceipt } from '@/db/repositories/receipt-entries';
 import {

@@ -1,9 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EditPayableScreen } from '@/components/payables/edit-payable-screen';
 import { PayableLoader } from '@/components/payables/payable-loader';
 
 export default function EditPayableRoute(): ReactNode {
-  return <PayableLoader id={useLocalSearchParams<{ id: string }>().id} Screen={EditPayableScreen} />;
+  return <PayableLoader Screen={EditPayableScreen} />;
 }

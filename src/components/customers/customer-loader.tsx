@@ -11,7 +11,7 @@ import { useShop } from '@/hooks/use-shop';
 import { useCustomerAccount } from './use-customer-account';
 
 /** Loads the customer of the route parameter `id`, and shows the loading, error and not-found states. */
-export function CustomerRoute({
+export function CustomerLoader({
   children,
 }: {
   children: (account: CustomerAccount) => ReactNode;
