@@ -52,6 +52,8 @@ export function isCustomerRequired({ entry, parts }: EntryDetails, method: Payme
 export function toEntryValues(details: EntryDetails): EntryValues {
   const { entry, firstPart, parts } = details;
   const { method, category, customerId, servedBy, dueDate } = entry;
+  // Edits of two parts on two devices can leave the total below the items. That shortfall becomes discount.
+  const unitemizedAmount = hasItems(details) ? computeUnitemizedAmount(parts) : 0;
   return {
     items: firstPart.items.map(({ name, unit, quantity, unitPrice }) => ({
       name,
@@ -59,8 +61,8 @@ export function toEntryValues(details: EntryDetails): EntryValues {
       quantity: formatQuantity(quantity),
       unitPrice: formatOptionalAmount(unitPrice),
     })),
-    unitemizedAmount: hasItems(details) ? formatOptionalAmount(computeUnitemizedAmount(parts)) : '',
-    discount: formatOptionalAmount(firstPart.discount),
+    unitemizedAmount: formatOptionalAmount(Math.max(0, unitemizedAmount)),
+    discount: formatOptionalAmount(firstPart.discount + Math.max(0, -unitemizedAmount)),
     typedParts: parts
       .filter((part) => part.id !== entry.id || !hasItems(details))
       .map((part) => ({ partId: part.id, amount: formatOptionalAmount(part.amount) })),
