@@ -3,6 +3,9 @@ import { TEST_LOGINS } from '@dev/test-logins';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 
+// The smallest viewport scrolls furthest, so the last section reaches its top.
+test.use({ viewport: { width: 360, height: 640 } });
+
 for (const [businessType, login] of Object.entries(TEST_LOGINS)) {
   test(`${businessType} dashboard from top to bottom`, async ({ app, page }) => {
     await app.signIn(login);

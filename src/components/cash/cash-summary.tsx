@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountingAmount } from '@/components/ui/amount-text';
+import { HeadlineFigure } from '@/components/charts/headline-figure';
 import { Card, GradientCard, Section } from '@/components/ui/card';
 import { formatShortDate } from '@/components/ui/date-labels';
 import { AmountLine } from '@/components/ui/detail-line';
@@ -24,17 +24,12 @@ import { MOVEMENT_APPEARANCES } from './movement-row';
 
 const SPANS = ['day', 'month', 'all'] as const;
 
-function BalanceCard({ cashOnHand }: { cashOnHand: number }): ReactNode {
+function CashOnHandCard({ cashOnHand }: { cashOnHand: number }): ReactNode {
   const { t } = useTranslation('cash');
   const styles = useStyles();
   return (
     <GradientCard>
-      <Column role="group" aria-label={t('cashOnHand')}>
-        <Text variant="label" color="onAccentMuted">
-          {t('cashOnHand')}
-        </Text>
-        <CountingAmount amount={cashOnHand} variant="display" color="onAccent" />
-      </Column>
+      <HeadlineFigure label={t('cashOnHand')} amount={cashOnHand} />
       <Row gap="sm" align="stretch">
         {TRANSFER_KINDS.map((kind) => (
           <Touchable key={kind} onPress={() => router.push(`/cash/new?kind=${kind}`)} style={styles.action}>
@@ -86,7 +81,7 @@ export function CashSummary(): ReactNode {
     <QueryView query={query}>
       {(breakdown) => (
         <Column gap="lg">
-          <BalanceCard cashOnHand={breakdown.cashOnHand} />
+          <CashOnHandCard cashOnHand={breakdown.cashOnHand} />
           {breakdown.cashOnHand < 0 && <Notice tone="warning" message={t('negative')} />}
           <Section title={t('breakdown.title')}>
             <Card>

@@ -5,7 +5,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { FormAmountField, FormDateField, FormTextField } from '@/components/forms/form-fields';
+import { EntryDateField } from '@/components/forms/entry-date-field';
+import { FormAmountField, FormTextField } from '@/components/forms/form-fields';
 import { amountRule, createOptionalTextRule } from '@/components/forms/rules';
 import { goBack } from '@/components/navigation/go-back';
 import { Button } from '@/components/ui/button';
@@ -21,7 +22,6 @@ import { showToast } from '@/feedback/toast';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
 import { useLocalQuery } from '@/hooks/use-local-query';
-import { useShop } from '@/hooks/use-shop';
 
 const schema = object({
   amount: amountRule,
@@ -31,7 +31,6 @@ const schema = object({
 
 export function CashTransferScreen(): ReactNode {
   const { t } = useTranslation(['cash', 'common']);
-  const { today } = useShop();
   const parameters = useLocalSearchParams<{ kind?: string }>();
   const kind = TRANSFER_KINDS.find((candidate) => candidate === parameters.kind) ?? 'cash_in';
   const { data: cashOnHand = 0 } = useLocalQuery(['cashOnHand'], ({ database }) => getCashOnHand(database));
@@ -73,13 +72,7 @@ export function CashTransferScreen(): ReactNode {
         autoFocus
       />
       <FormTextField control={control} name="note" label={t('common:fields.note')} isOptional />
-      <FormDateField
-        control={control}
-        name="date"
-        label={t('common:fields.date')}
-        placeholder={t('common:dates.today')}
-        maximumDate={today}
-      />
+      <EntryDateField control={control} name="date" />
       <Card gap="sm">
         <AmountLine label={t('breakdown.total')} amount={cashOnHand} />
         <AmountLine

@@ -51,7 +51,7 @@ export function PayableRow({ payable, isUnderSupplier }: PayableRowProps): React
     <ItemRow
       leading={!isUnderSupplier && <Avatar name={payable.supplierName} tone={badge.tone} />}
       title={title}
-      caption={captionParts.join(' · ')}
+      caption={captionParts.join('\n')}
       onPress={() => router.push(`/payables/${payable.id}`)}
       trailing={
         <>

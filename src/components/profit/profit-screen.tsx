@@ -2,14 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountingAmount } from '@/components/ui/amount-text';
+import { HeadlineFigure } from '@/components/charts/headline-figure';
 import { Card, GradientCard, Section } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FigureTile } from '@/components/ui/figure-tile';
 import { Column, Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { QueryView } from '@/components/ui/query-view';
-import { Text } from '@/components/ui/text';
 import { getProfitReport, type ProfitReport } from '@/db/repositories/profit';
 import { formatAmount } from '@/domain/money';
 import { createPeriod, PERIOD_UNITS } from '@/domain/report-period';
@@ -32,17 +31,11 @@ function ProfitCard({ report: { totals, comparison } }: { report: ProfitReport }
   };
   return (
     <GradientCard>
-      <Column>
-        <Column role="group" aria-label={t('profit')}>
-          <Text variant="label" color="onAccentMuted">
-            {t('profit')}
-          </Text>
-          <CountingAmount amount={totals.profit} variant="display" color="onAccent" />
-        </Column>
-        <Text variant="footnote" color="onAccentMuted">
-          {t(`comparison.${change === 0 ? 'equal' : direction}`, values)}
-        </Text>
-      </Column>
+      <HeadlineFigure
+        label={t('profit')}
+        amount={totals.profit}
+        caption={t(`comparison.${change === 0 ? 'equal' : direction}`, values)}
+      />
       <Row gap="sm">
         <FigureTile isOnAccent label={t('revenue')} amount={totals.revenue} />
         <FigureTile isOnAccent label={t('expenses')} amount={totals.expenses} />

@@ -7,6 +7,7 @@ import { Button, type IconButtonProps } from '@/components/ui/button';
 import { formatShortDate } from '@/components/ui/date-labels';
 import { Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
+import { TileButton } from '@/components/ui/tile-button';
 import { sumByMethod } from '@/domain/sale-draft';
 import { useShop } from '@/hooks/use-shop';
 
@@ -17,17 +18,15 @@ function SaleButtons({ form }: SaleFormProps): ReactNode {
   const { terms } = useShop();
   const { method } = form.draft;
   return (
-    <Row gap="sm">
-      <Button
-        size="large"
-        variant="outline"
+    <Row gap="md">
+      <TileButton
+        icon="pie-chart-outline"
         label={method === 'credit' ? t('payment.paidNow', terms) : t('payment.split')}
         onPress={() => form.openSheet({ name: 'payment' })}
       />
       {(method === 'cash' || sumByMethod(form.payments, 'cash') > 0) && (
-        <Button
-          size="large"
-          variant="outline"
+        <TileButton
+          icon="calculator-outline"
           label={t('change.changeDue')}
           onPress={() => form.openSheet({ name: 'change' })}
         />

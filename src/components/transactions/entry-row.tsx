@@ -6,6 +6,7 @@ import { AmountText } from '@/components/ui/amount-text';
 import { Badge } from '@/components/ui/badge';
 import { formatShortDate } from '@/components/ui/date-labels';
 import { ItemRow } from '@/components/ui/item-row';
+import { Text } from '@/components/ui/text';
 import type { Entry } from '@/db/repositories/entries';
 import { formatTime, toLocalDate } from '@/domain/dates';
 import { useShop } from '@/hooks/use-shop';
@@ -61,6 +62,11 @@ export function EntryRow({
             isStruck={entry.voided}
           />
           {badge && <Badge {...badge} />}
+          {!badge && entry.billNumber !== null && (
+            <Text variant="caption" color="muted">
+              {entry.billNumber}
+            </Text>
+          )}
         </>
       }
     />

@@ -20,14 +20,17 @@ import { createStyles } from '@/hooks/use-theme';
 import { ItemTile } from '../item-tile';
 import type { SaleFormProps } from '../use-sale-form';
 
-const TWO_ROW_WINDOW_HEIGHT = 800;
+/** The window height that the first, second and third row each need. */
+const MIN_WINDOW_HEIGHTS = [0, 800, 900];
+const VISIBLE_COLUMN_COUNT = 3;
 
 export function QuickItems({ form }: SaleFormProps): ReactNode {
   const { t } = useTranslation('sales');
   const { isOwner, terms } = useShop();
   const styles = useStyles();
   const { data: items } = useLocalQuery(['quickItems'], listQuickItems);
-  const isTallWindow = useWindowDimensions().height >= TWO_ROW_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  const maxRowCount = MIN_WINDOW_HEIGHTS.filter((minHeight) => height >= minHeight).length;
 
   function addItem(item: CatalogItem): void {
     const { expression, quantity } = splitTrailingQuantity(form.expression);
@@ -49,6 +52,7 @@ export function QuickItems({ form }: SaleFormProps): ReactNode {
       )
     );
   }
+  const rowCount = Math.min(maxRowCount, Math.ceil(items.length / VISIBLE_COLUMN_COUNT));
   return (
     <ChipScroller>
       <Touchable
@@ -58,7 +62,7 @@ export function QuickItems({ form }: SaleFormProps): ReactNode {
       >
         <Icon name="search" color="accent" />
       </Touchable>
-      {chunk(items, isTallWindow && items.length > 2 ? 2 : 1).map((columnItems, index) => (
+      {chunk(items, rowCount).map((columnItems, index) => (
         <Column key={index} gap="sm">
           {columnItems.map((item) => (
             <ItemTile

@@ -17,6 +17,7 @@ export function EntryLinks({ details: { entry, firstPart, payable } }: { details
   const { profile, terms } = useShop();
   const isVerifiable = isIncomingBankPayment(entry) && entry.receiptStatus !== 'verified';
 
+  const isBill = firstPart.billNumber !== null;
   const rows = [
     entry.customerName !== null && (
       <ItemRow
@@ -47,11 +48,11 @@ export function EntryLinks({ details: { entry, firstPart, payable } }: { details
         onPress={() => router.push(`/payables/${payable.id}`)}
       />
     ),
-    isRevenueKind(entry.kind) && !entry.voided && (
+    isRevenueKind(entry.kind) && (!entry.voided || isBill) && (
       <ItemRow
         key="document"
         icon="document-text"
-        title={t(`links.${profile.features.saleDocument}`)}
+        title={t(`links.${isBill ? 'numberedBill' : profile.features.saleDocument}`)}
         caption={t('links.documentCaption')}
         onPress={() => router.push(`/sales/${firstPart.id}`)}
       />

@@ -74,11 +74,9 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   function renderSheet(name: FilterName): ReactNode {
     if (name === 'range')
       return <DateRangeSheet value={null} onSelect={(range) => onChange({ range })} onClose={closeSheet} />;
-    const selectValue = (value: string | undefined): void => {
-      closeSheet();
-      onChange({ [name]: value });
-    };
-    if (name === 'customerId') return <CustomerPickerSheet onSelect={selectValue} onClose={closeSheet} />;
+    const selectValue = (value: string | undefined): void => onChange({ [name]: value });
+    if (name === 'customerId')
+      return <CustomerPickerSheet canAddCustomer={false} onSelect={selectValue} onClose={closeSheet} />;
     return (
       <OptionSheet
         title={t(`filters.${name}`)}
