@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { countDaysBetween, type LocalDate } from './dates';
 import type { OpenDebt } from './open-debts';
 import type { Transaction } from './records';
@@ -11,15 +13,17 @@ export function countOverdueDays(dueDate: LocalDate | null, today: LocalDate): n
   return dueDate === null ? 0 : Math.max(0, countDaysBetween(dueDate, today));
 }
 
-/** `debt` is the unpaid part of `creditSale`. A `groupId` means that another part was paid at the counter. */
+/** `debts` are the unpaid parts of `sale`. A `groupId` means that another part was paid at the counter. */
 export function getBillStatus(
-  creditSale: Pick<Transaction, 'amount' | 'groupId'>,
-  debt: Pick<OpenDebt, 'dueDate' | 'remainingAmount'> | undefined,
+  sale: Pick<Transaction, 'amount' | 'groupId'>,
+  debts: Pick<OpenDebt, 'dueDate' | 'remainingAmount'>[],
   today: LocalDate,
 ): BillStatus {
-  if (debt === undefined) return { state: 'paid' };
-  const { dueDate, remainingAmount } = debt;
+  const [dueDate] = debts.map((debt) => debt.dueDate).sort();
+  if (dueDate === undefined) return { state: 'paid' };
+
+  const remainingAmount = sumBy(debts, (debt) => debt.remainingAmount);
   if (dueDate < today) return { state: 'overdue', dueDate, remainingAmount };
-  const isPartPaid = remainingAmount < creditSale.amount || creditSale.groupId !== null;
+  const isPartPaid = remainingAmount < sale.amount || sale.groupId !== null;
   return { state: isPartPaid ? 'partPaid' : 'unpaid', dueDate, remainingAmount };
 }

@@ -37,8 +37,8 @@ export function parseAmount(text: string): number | null {
   return Number(whole.replaceAll(',', '')) * CHHERTUM_PER_NGULTRUM + Number(fraction.padEnd(2, '0'));
 }
 
-export function assertValidAmount(amount: number): void {
-  if (!Number.isInteger(amount) || amount <= 0 || amount > MAX_AMOUNT) {
-    throw new RangeError(`amount must be an integer from 1 to ${MAX_AMOUNT}, got ${amount}`);
+export function assertValidAmount(amount: number, minAmount = 1): void {
+  if (!Number.isInteger(amount) || amount < minAmount || amount > MAX_AMOUNT) {
+    throw new RangeError(`amount must be an integer from ${minAmount} to ${MAX_AMOUNT}, got ${amount}`);
   }
 }

@@ -1,15 +1,16 @@
 /** The books' side of a bank check. */
-import { and, count, desc, eq, gte, inArray, lt, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 
 import { INCOMING_KINDS } from '@/domain/bank-payments';
-import { addToDate, type DateRange, toLocalDate, toTimestampRange } from '@/domain/dates';
+import { addToDate, type DateRange, toLocalDate } from '@/domain/dates';
 import { assertOwner } from '@/domain/permissions';
 import type { BankPayment } from '@/domain/reconciliation/pairs';
 import { MAX_REFERENCE_DISTANCE_DAYS } from '@/domain/reconciliation/references';
 import type { Transaction } from '@/domain/records';
 
 import { sumOrZero } from '../aggregates';
+import { isWithinDates } from '../conditions';
 import type { ReadContext } from '../context';
 import { bankConfirmations, customers, receipts, transactions } from '../schema';
 import { linkedReceiptId } from './entries';
@@ -24,11 +25,9 @@ export interface BankEntry extends BankPayment, Pick<Transaction, 'kind' | 'occu
 
 /** The SQL form of `isIncomingBankPayment`. */
 function isBankPaymentIn(range: DateRange): SQL | undefined {
-  const { start, end } = toTimestampRange(range);
   const { occurredAt, method, kind, voided } = transactions;
   return and(
-    gte(occurredAt, start),
-    lt(occurredAt, end),
+    isWithinDates(occurredAt, range),
     eq(method, 'bank'),
     inArray(kind, INCOMING_KINDS),
     eq(voided, false),

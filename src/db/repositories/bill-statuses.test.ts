@@ -14,6 +14,8 @@ beforeAll(async () => {
     { id: 'due-today', amount: 500, date: '2027-01-03', dueDate: '2027-01-09' },
     { id: 'credit-part', amount: 600, groupId: 'credit-part' },
     { id: 'cash-part', amount: 50, groupId: 'credit-part', kind: 'sale' },
+    { id: 'first-credit-part', amount: 700, groupId: 'first-credit-part' },
+    { id: 'second-credit-part', amount: 80, groupId: 'first-credit-part' },
     { id: 'voided', voided: true },
     { id: 'repayment', amount: 150, kind: 'repayment' },
   ]);
@@ -27,6 +29,7 @@ test.each([
   ['due-yesterday', { state: 'overdue', remainingAmount: 400, dueDate: '2027-01-08' }],
   ['due-today', { state: 'unpaid', remainingAmount: 500, dueDate: '2027-01-09' }],
   ['cash-part', { state: 'partPaid', remainingAmount: 600, dueDate: '2027-02-08' }],
+  ['second-credit-part', { state: 'unpaid', remainingAmount: 780, dueDate: '2027-02-08' }],
   ['voided', null],
   ['repayment', null],
 ])('the transaction "%s" has the status %j', (transactionId, expectedStatus) => {

@@ -63,6 +63,6 @@ export function listQuickItems({ database, now }: ReadContext): CatalogItem[] {
 /** A `price` of 0 means that each sale asks for one. Saved sales keep their own copy of name and price. */
 export function saveCatalogItem(context: WriteContext, fields: CatalogItemFields): CatalogItem {
   assertOwner(context.actor);
-  if (fields.price !== 0) assertValidAmount(fields.price);
+  assertValidAmount(fields.price, 0);
   return saveRecord(context, 'catalogItem', { ...fields, id: fields.id ?? context.createId() });
 }

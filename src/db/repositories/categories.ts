@@ -3,6 +3,8 @@ import { and, desc, gte, inArray } from 'drizzle-orm';
 import { DAY_MS } from '@/domain/dates';
 import type { TransactionKind } from '@/domain/records';
 
+import { requiresCategory } from '@/domain/validation';
+import { getShop } from './shop';
 import type { ReadContext } from '../context';
 import { transactions } from '../schema';
 
@@ -23,4 +25,13 @@ export function getDefaultCategory(
     .limit(1)
     .get();
   return lastEntry?.category ?? categories[0] ?? '';
+}
+
+/** Returns the default among the shop's categories for `kind`, or '' when that kind has none. */
+export function getCategoryForKind(context: ReadContext, kind: TransactionKind): string {
+  if (!requiresCategory(kind)) return '';
+  const { saleCategories, expenseCategories } = getShop(context.database).settings;
+  return kind === 'expense'
+    ? getDefaultCategory(context, ['expense'], expenseCategories)
+    : getDefaultCategory(context, ['sale', 'credit_sale'], saleCategories);
 }

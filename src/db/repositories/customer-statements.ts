@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import { pick, sumBy } from 'es-toolkit';
 
 import { type DateRange, toLocalDate, toTimestampRange } from '@/domain/dates';
@@ -12,6 +12,7 @@ import {
 } from '@/domain/statement';
 
 import { sumOrZero } from '../aggregates';
+import { isWithinDates } from '../conditions';
 import type { ReadContext } from '../context';
 import type { Database } from '../database';
 import { getRecord } from '../record-store';
@@ -20,12 +21,6 @@ import { getCustomerBalance } from './balances';
 import { listEntries } from './entries';
 import { computeRunningBalances, isInLedgerOf, type LedgerEntry } from './ledger';
 import { getOverdueAmount } from './receivables';
-
-function isWithinRange(range: DateRange | null): SQL | undefined {
-  if (range === null) return undefined;
-  const { start, end } = toTimestampRange(range);
-  return and(gte(transactions.occurredAt, start), lt(transactions.occurredAt, end));
-}
 
 /** Subtracts the later entries from the current balance, which includes opening balance and carry-forwards. */
 function getClosingBalance(database: Database, customerId: string, range: DateRange | null): number {
@@ -65,8 +60,8 @@ export function getCustomerStatement(
   const isCurrent = range === null || (range.startDate <= today && today <= range.endDate);
   const entries = listEntries(
     context,
-    and(isInLedgerOf(customerId), eq(transactions.voided, false), isWithinRange(range)),
-    scope === 'recent' ? RECENT_LINE_COUNT : Number.MAX_SAFE_INTEGER,
+    and(isInLedgerOf(customerId), eq(transactions.voided, false), range ? isWithinDates(transactions.occurredAt, range) : undefined),
+    scope === 'recent' ? RECENT_LINE_COUNT : undefined,
   );
   const closingBalance = getClosingBalance(context.database, customerId, range);
   const { ledgerEntries, initialBalance } = computeRunningBalances(

@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, or } from 'drizzle-orm';
-import { pickBy } from 'es-toolkit';
+import { diffFields } from '@/domain/field-diff';
+import { assertNotBlank } from '@/domain/validation';
 
 import { assertOwner } from '@/domain/permissions';
 import type { Customer } from '@/domain/records';
@@ -31,7 +32,7 @@ function saveCustomer(
   draft: Omit<Customer, 'updatedAt'>,
   previous: CustomerChanges,
 ): Customer {
-  if (draft.name.trim() === '') throw new Error('name must not be blank');
+  assertNotBlank('name', draft.name);
   if (OWNER_FIELDS.some((field) => draft[field] !== previous[field])) assertOwner(context.actor);
   return saveRecord(context, 'customer', draft);
 }
@@ -44,13 +45,10 @@ export function createCustomer(context: WriteContext, fields: NewCustomer): Cust
 /** The audit entry's details hold the changed fields as `before` and `after`. */
 export function editCustomer(context: WriteContext, id: string, changes: CustomerChanges): Customer {
   const previous = getRecord(context.database, 'customer', id);
-  const after = pickBy(changes, (value, field) => value !== previous[field]);
-  if (Object.keys(after).length === 0) return previous;
+  const { fields, before, after } = diffFields(previous, changes);
+  if (fields.length === 0) return previous;
   const customer = saveCustomer(context, { ...previous, ...after }, previous);
-  addAuditEntry(context, 'customer.edited', id, {
-    before: pickBy(previous, (_, field) => field in after),
-    after,
-  });
+  addAuditEntry(context, 'customer.edited', id, { before, after });
   return customer;
 }
 

@@ -13,8 +13,6 @@ import { type Entry, listEntries } from './entries';
 
 const RECENT_PAYABLE_LIMIT = 200;
 const SUGGESTION_LIMIT = 6;
-/** SQLite's value for no limit. */
-const UNLIMITED = -1;
 
 const summaryColumns = {
   ...getTableColumns(payables),
@@ -69,7 +67,7 @@ export function listPayablePage(context: ReadContext, cursor: PageCursor | null)
 }
 
 export function listPayablePayments(context: ReadContext, payableId: string): Entry[] {
-  return listEntries(context, eq(transactions.payableId, payableId), UNLIMITED);
+  return listEntries(context, eq(transactions.payableId, payableId));
 }
 
 /** Returns recent suppliers whose name contains `text`. Staff get none, since payables are the owner's. */

@@ -129,6 +129,14 @@ describe('the payable of an expense on credit', () => {
     });
   });
 
+  test('keeps what was paid as a cost when the expense is voided', () => {
+    payInCash(250_00);
+
+    device.owner.write(voidTransaction, expenseId, 'Goods returned');
+
+    expect(getFigures()).toMatchObject({ expenses: 250_00, cashOnHand: 750_00 });
+  });
+
   test('voids the expense when it is cancelled unpaid', () => {
     device.owner.write(cancelPayable, payableId, 'Goods returned');
 

@@ -3,6 +3,7 @@ import { deriveSettlementId, isPayableOpen, type PayableSummary } from '@/domain
 import { assertOwner } from '@/domain/permissions';
 import type { MoneyMethod, Payable, Transaction } from '@/domain/records';
 
+import { assertNotBlank } from '@/domain/validation';
 import type { WriteContext } from '../context';
 import { findRecord, getRecord } from '../record-store';
 import { saveRecord } from '../save-record';
@@ -19,13 +20,18 @@ export interface PayablePayment {
   category: string;
 }
 
+function assertValidFields({ supplierName, amount }: PayableFields): void {
+  assertNotBlank('supplierName', supplierName);
+  assertValidAmount(amount);
+}
+
 /** Staff may open only the payable of an expense on credit. */
 export function createPayable(
   context: WriteContext,
   fields: PayableFields & Partial<Pick<Payable, 'category' | 'expenseTransactionId' | 'receiptId'>>,
 ): Payable {
   if (!fields.expenseTransactionId) assertOwner(context.actor);
-  assertValidAmount(fields.amount);
+  assertValidFields(fields);
   const defaults = {
     category: null,
     expenseTransactionId: null,
@@ -57,7 +63,7 @@ function findExpense({ database }: WriteContext, { expenseTransactionId }: Payab
 export function editPayable(context: WriteContext, id: string, fields: PayableFields): Payable {
   const payable = getOpenPayable(context, id);
   const paidAmount = payable.amount - payable.remainingAmount;
-  assertValidAmount(fields.amount);
+  assertValidFields(fields);
   if (fields.amount < paidAmount)
     throw new RangeError(`amount must be at least the paid ${paidAmount}, got ${fields.amount}`);
 
@@ -69,6 +75,7 @@ export function editPayable(context: WriteContext, id: string, fields: PayableFi
 
 /** What is no longer owed is no longer a cost, so an expense on credit shrinks to the part that was paid. */
 export function cancelPayable(context: WriteContext, id: string, reason: string): void {
+  assertNotBlank('reason', reason);
   const { remainingAmount, ...payable } = getOpenPayable(context, id);
   saveRecord(context, 'payable', { ...payable, cancelled: true, cancelReason: reason });
   addAuditEntry(context, 'payable.cancelled', id, { reason });

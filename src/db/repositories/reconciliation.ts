@@ -16,7 +16,6 @@ import { saveRecords } from '../save-record';
 import { auditEntries } from '../schema';
 import { addAuditEntry } from './audit-entries';
 import { type BankEntry, listBankEntries } from './bank-entries';
-import { getDefaultCategory } from './categories';
 import { getShop } from './shop';
 import { createTransaction } from './transactions';
 
@@ -85,14 +84,13 @@ function deriveEntryId({ database }: WriteContext, credit: BankCredit, namespace
 /** Adds a confirmed entry for `credit`, on the day that the bank received it. */
 export function recordCredit(context: WriteContext, { credit, customerId }: CreditRecording): Transaction {
   assertOwner(context.actor);
-  const { business, settings } = getShop(context.database);
+  const { business } = getShop(context.database);
   const payment = createTransaction(context, {
     id: deriveEntryId(context, credit, business.id),
     kind: customerId ? 'repayment' : 'sale',
     method: 'bank',
     amount: credit.amount,
     customerId,
-    category: customerId ? '' : getDefaultCategory(context, ['sale'], settings.saleCategories),
     reference: credit.reference.slice(0, MAX_LENGTH.reference) || null,
     note: credit.description || null,
     occurredAt: Math.min(context.now, moveToDate(context.now, credit.date)),

@@ -25,6 +25,10 @@ describe('createTransaction', () => {
     expect(device.staff.write(createTransaction, { ...creditSale, amount: 100_00 }).kind).toBe('credit_sale');
   });
 
+  test('gives a sale without a category the default one, since the server requires one', () => {
+    expect(device.staff.write(createTransaction, cashSale).category).toBe('Groceries');
+  });
+
   test('refuses a credit sale without a customer', () => {
     expect(() => device.staff.write(createTransaction, { ...cashSale, method: 'credit' })).toThrow(
       'customerId is required',

@@ -1,10 +1,11 @@
 /** Every path that creates or changes a transaction goes through this module, and so through its rules. */
-import { isEqual, pick, pickBy } from 'es-toolkit';
+import { pick, pickBy } from 'es-toolkit';
 
 import { CreditLimitError, findCreditLimitExcess } from '@/domain/credit-limit';
 import { type LocalDate, moveToDate } from '@/domain/dates';
 import { getBalanceEffect } from '@/domain/effects';
-import { assertValidAmount } from '@/domain/money';
+import { diffFields } from '@/domain/field-diff';
+import { assertNotBlank, assertValidTransaction } from '@/domain/validation';
 import { assertOwner, getVisibleSince } from '@/domain/permissions';
 import type { PaymentMethod, Transaction, TransactionKind } from '@/domain/records';
 
@@ -13,13 +14,15 @@ import { getRecord } from '../record-store';
 import { saveRecord } from '../save-record';
 import { addAuditEntry } from './audit-entries';
 import { getCustomerBalance } from './balances';
-import { isCreditExpense, updateExpensePayable } from './expense-payable';
+import { getCategoryForKind } from './categories';
+import { isCreditExpense, listSupplierPayments, updateExpensePayable } from './expense-payable';
 
 type Draft = Omit<Transaction, 'updatedAt'>;
 
 export type TransactionChanges = Partial<
   Pick<
     Transaction,
+    | 'kind'
     | 'amount'
     | 'method'
     | 'category'
@@ -94,21 +97,22 @@ function enforceCreditLimit(
 
 function saveTransaction(context: WriteContext, fields: Draft, previous: Transaction | null): Transaction {
   const draft = { ...fields, kind: resolveKind(fields.kind, fields.method) };
-  assertValidAmount(draft.amount);
-  if (getBalanceEffect(draft) !== 0 && draft.customerId === null && draft.source !== 'till') {
-    throw new Error(`customerId is required when kind is "${draft.kind}"`);
-  }
+  assertValidTransaction(draft);
   const limitApprovedBy = enforceCreditLimit(context, draft, previous) ?? draft.limitApprovedBy;
   return saveRecord(context, 'transaction', { ...draft, limitApprovedBy });
 }
 
-/** A sale with method `credit` is saved as a `credit_sale`. Throws `CreditLimitError` over the limit. */
+/**
+ * A sale with method `credit` is saved as a `credit_sale`, and an omitted `category` is the one used last.
+ * Throws `CreditLimitError` over the limit.
+ */
 export function createTransaction(context: WriteContext, { date, ...fields }: NewTransaction): Transaction {
   const { actor, now, deviceId } = context;
   const draft: Draft = {
     ...DEFAULT_FIELDS,
     id: context.createId(),
     occurredAt: date ? moveToDate(now, date) : now,
+    category: fields.category ?? getCategoryForKind(context, fields.kind),
     createdBy: actor.id,
     deviceId,
     ...omitUndefined(fields),
@@ -131,23 +135,21 @@ function getChangeableTransaction(context: WriteContext, id: string): Transactio
 /** The audit entry's details hold the changed fields as `before` and `after`. */
 export function editTransaction(context: WriteContext, id: string, changes: TransactionChanges): Transaction {
   const previous = getChangeableTransaction(context, id);
-  const after = pickBy(omitUndefined(changes), (value, field) => !isEqual(value, previous[field]));
-  if (Object.keys(after).length === 0) return previous;
+  const { fields, before, after } = diffFields(previous, changes);
+  if (fields.length === 0) return previous;
   const draft = { ...previous, ...after };
   if (isCreditExpense(draft) !== isCreditExpense(previous)) {
     throw new Error('the method of an expense cannot change to or from "credit"');
   }
   const transaction = saveTransaction(context, draft, previous);
   updateExpensePayable(context, transaction);
-  addAuditEntry(context, 'transaction.edited', id, {
-    before: pickBy(previous, (_, field) => field in after),
-    after,
-  });
+  addAuditEntry(context, 'transaction.edited', id, { before, after });
   return transaction;
 }
 
+/** Money paid for a voided expense on credit is still spent, so each of its payments becomes an expense. */
 export function voidTransaction(context: WriteContext, id: string, reason: string): Transaction {
-  if (reason.trim() === '') throw new Error('reason must not be blank');
+  assertNotBlank('reason', reason);
   const transaction = saveRecord(context, 'transaction', {
     ...getChangeableTransaction(context, id),
     voided: true,
@@ -155,5 +157,7 @@ export function voidTransaction(context: WriteContext, id: string, reason: strin
   });
   updateExpensePayable(context, transaction);
   addAuditEntry(context, 'transaction.voided', id, { reason });
+  for (const payment of listSupplierPayments(context.database, id))
+    editTransaction(context, payment.id, { kind: 'expense', category: transaction.category });
   return transaction;
 }

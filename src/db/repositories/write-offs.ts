@@ -1,5 +1,6 @@
 import type { Transaction } from '@/domain/records';
 
+import { assertNotBlank } from '@/domain/validation';
 import type { WriteContext } from '../context';
 import { addAuditEntry } from './audit-entries';
 import { getCustomerBalance } from './balances';
@@ -15,7 +16,7 @@ export function writeOffBalance(
   context: WriteContext,
   { customerId, amount, reason }: WriteOff,
 ): Transaction {
-  if (reason.trim() === '') throw new Error('reason must not be blank');
+  assertNotBlank('reason', reason);
   if (amount > getCustomerBalance(context.database, customerId)) {
     throw new RangeError(`amount must not exceed the balance of customer ${customerId}`);
   }
