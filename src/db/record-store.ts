@@ -1,11 +1,13 @@
 /** The only module that writes record tables, so that the projections see every change. */
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { mapValues } from 'es-toolkit';
 
 import type { Entity, RecordByEntity } from '@/domain/records';
 
-import { isAmong, selectRows } from './bulk';
+import { defineBulkInsert, isAmong } from './bulk';
 import type { Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 import { updateProjections } from './projections';
 import * as schema from './schema';
 
@@ -28,6 +30,22 @@ export const RECORD_TABLES: Record<Entity, RecordTable> = {
   carryForward: schema.carryForwards,
 } satisfies { [E in Entity]: { $inferSelect: RecordByEntity[E] } };
 
+const QUERIES = mapValues(RECORD_TABLES, (table) => {
+  const hasListedId = isAmong(table.id, sql.placeholder('ids'));
+  return {
+    getSelectOne: definePreparedQuery((database) =>
+      database
+        .select()
+        .from(table)
+        .where(eq(table.id, sql.placeholder('id'))),
+    ),
+    getSelectMany: definePreparedQuery((database) => database.select().from(table).where(hasListedId)),
+    getSelectAll: definePreparedQuery((database) => database.select().from(table)),
+    getDelete: definePreparedQuery((database) => database.delete(table).where(hasListedId).returning()),
+    insertRows: defineBulkInsert<SQLiteTable>(table),
+  };
+});
+
 /** The `satisfies` clause above proves this cast, which Drizzle cannot infer for a generic table. */
 function toRecords<E extends Entity>(rows: unknown[]): RecordByEntity[E][] {
   return rows as RecordByEntity[E][];
@@ -39,8 +57,7 @@ export function findRecord<E extends Entity>(
   entity: E,
   id: string,
 ): RecordByEntity[E] | null {
-  const table: RecordTable = RECORD_TABLES[entity];
-  return toRecords<E>(database.select().from(table).where(eq(table.id, id)).all())[0] ?? null;
+  return toRecords<E>(QUERIES[entity].getSelectOne(database).all({ id }))[0] ?? null;
 }
 
 export function findRecords<E extends Entity>(
@@ -48,8 +65,7 @@ export function findRecords<E extends Entity>(
   entity: E,
   ids: string[],
 ): RecordByEntity[E][] {
-  const table: RecordTable = RECORD_TABLES[entity];
-  return toRecords<E>(database.select().from(table).where(isAmong(table.id, ids)).all());
+  return toRecords<E>(QUERIES[entity].getSelectMany(database).all({ ids: JSON.stringify(ids) }));
 }
 
 export function getRecord<E extends Entity>(database: Database, entity: E, id: string): RecordByEntity[E] {
@@ -59,13 +75,11 @@ export function getRecord<E extends Entity>(database: Database, entity: E, id: s
 }
 
 export function listRecords<E extends Entity>(database: Database, entity: E): RecordByEntity[E][] {
-  const table: RecordTable = RECORD_TABLES[entity];
-  return toRecords<E>(database.select().from(table).all());
+  return toRecords<E>(QUERIES[entity].getSelectAll(database).all());
 }
 
 function deleteRows<E extends Entity>(database: Database, entity: E, ids: string[]): RecordByEntity[E][] {
-  const table: RecordTable = RECORD_TABLES[entity];
-  return toRecords<E>(database.delete(table).where(isAmong(table.id, ids)).returning().all());
+  return toRecords<E>(QUERIES[entity].getDelete(database).all({ ids: JSON.stringify(ids) }));
 }
 
 /** Inserts or replaces `records`. Call it in a transaction that ends with `refreshProjections`. */
@@ -75,13 +89,12 @@ export function storeRecords<E extends Entity>(
   records: RecordByEntity[E][],
 ): void {
   if (records.length === 0) return;
-  const table: SQLiteTable = RECORD_TABLES[entity];
   const removed = deleteRows(
     database,
     entity,
     records.map((record) => record.id),
   );
-  database.insert(table).select(selectRows(table, records)).run();
+  QUERIES[entity].insertRows(database, records);
   updateProjections(database, entity, { removed, added: records });
 }
 

@@ -10,7 +10,8 @@ export function assertNotBlank(name: string, text: string): void {
 
 function assertMaxLength(name: string, text: string | null, maxLength: number): void {
   const length = [...(text ?? '')].length;
-  if (length > maxLength) throw new RangeError(`${name} must have at most ${maxLength} characters, got ${length}`);
+  if (length > maxLength)
+    throw new RangeError(`${name} must have at most ${maxLength} characters, got ${length}`);
 }
 
 export function requiresCategory(kind: TransactionKind): boolean {

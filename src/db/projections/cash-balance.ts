@@ -1,9 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
+import { defineBulkInsert } from '../bulk';
 import type { Database } from '../database';
 import { cashBalance } from '../schema';
 import type { RecordDiff } from './record-diff';
+
+const addToBalance = defineBulkInsert(cashBalance, {
+  target: cashBalance.id,
+  set: { amount: sql`amount + excluded.amount` },
+});
 
 export function updateCashBalance<Item>(
   database: Database,
@@ -11,10 +17,5 @@ export function updateCashBalance<Item>(
   getEffect: (record: Item) => number,
 ): void {
   const amount = sumBy(diff.added, getEffect) - sumBy(diff.removed, getEffect);
-  if (amount === 0) return;
-  database
-    .insert(cashBalance)
-    .values({ id: 1, amount })
-    .onConflictDoUpdate({ target: cashBalance.id, set: { amount: sql`amount + excluded.amount` } })
-    .run();
+  if (amount !== 0) addToBalance(database, [{ id: 1, amount }]);
 }

@@ -1,55 +1,34 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import { eq, sql } from 'drizzle-orm';
 
-import { allocateOpenDebts, type OpenDebt } from '@/domain/open-debts';
+import type { OpenDebt } from '@/domain/open-debts';
 import { toPhoneSearchDigits } from '@/domain/phone';
 import type { Customer } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search-text';
 
-import { isAmong, selectRows } from '../bulk';
+import { defineBulkDelete, defineBulkInsert } from '../bulk';
 import type { Database } from '../database';
-import {
-  carryForwards,
-  customers,
-  customerSummaries,
-  openDebts,
-  staleCustomers,
-  transactions,
-} from '../schema';
+import { definePreparedQuery } from '../prepared-query';
+import { carryForwards, customers, customerSummaries, staleCustomers, transactions } from '../schema';
+import { refreshOpenDebts } from './open-debts';
 import { mapSigned, type RecordDiff } from './record-diff';
-
-const INITIAL_CREDIT_SALE_LIMIT = 32;
 
 interface StaleCustomer {
   customer: Customer;
   balance: number;
   lastEntryAt: number | null;
-  firstCarryForwardAt: number | null;
 }
 
-export function markStaleCustomers<Item>(
-  database: Database,
-  diff: RecordDiff<Item>,
-  getEffect: (record: Item) => [customerId: string | null, balanceEffect: number],
-): void {
-  const changes = mapSigned(diff, (record, sign) => {
-    const [customerId, balanceEffect] = getEffect(record);
-    return customerId === null ? [] : [{ customerId, balanceChange: sign * balanceEffect }];
-  }).flat();
-  if (changes.length === 0) return;
-  database
-    .insert(staleCustomers)
-    .select(selectRows(staleCustomers, changes))
-    .onConflictDoUpdate({
-      target: staleCustomers.customerId,
-      set: { balanceChange: sql`balance_change + excluded.balance_change` },
-    })
-    .run();
-}
+const addBalanceChanges = defineBulkInsert(staleCustomers, {
+  target: staleCustomers.customerId,
+  set: { balanceChange: sql`balance_change + excluded.balance_change` },
+});
+const unmarkStaleCustomers = defineBulkDelete(staleCustomers.customerId);
+const deleteSummaries = defineBulkDelete(customerSummaries.customerId);
+const insertSummaries = defineBulkInsert(customerSummaries);
 
 /** Leaves out a customer whose entries have arrived before the customer record itself. */
-function listStaleCustomers(database: Database): StaleCustomer[] {
-  return database
+const getStaleCustomersQuery = definePreparedQuery((database) =>
+  database
     .select({
       customer: customers,
       balance: sql<number>`coalesce(${customerSummaries.balance}, 0) + ${staleCustomers.balanceChange}`,
@@ -63,31 +42,19 @@ function listStaleCustomers(database: Database): StaleCustomer[] {
     .from(staleCustomers)
     .crossJoin(customers)
     .leftJoin(customerSummaries, eq(customerSummaries.customerId, customers.id))
-    .where(eq(customers.id, staleCustomers.customerId))
-    .all();
-}
+    .where(eq(customers.id, staleCustomers.customerId)),
+);
 
-/** Reads only as many of the newest credit sales as it takes to cover `balance`. */
-function computeOpenDebts(
+export function markStaleCustomers<Item>(
   database: Database,
-  { customer, balance, firstCarryForwardAt }: StaleCustomer,
-): OpenDebt[] {
-  if (balance <= 0) return [];
-  // Backdated entries can expire, and so be carried forward, from before the customer was created.
-  const createdAt = Math.min(customer.createdAt, firstCarryForwardAt ?? Infinity);
-  const { id, amount, occurredAt, dueDate, customerId, kind, voided } = transactions;
-  for (let limit = INITIAL_CREDIT_SALE_LIMIT; ; limit *= 4) {
-    const creditSales = database
-      .select({ id, amount, occurredAt, dueDate })
-      .from(transactions)
-      .where(and(eq(customerId, customer.id), eq(kind, 'credit_sale'), eq(voided, false)))
-      .orderBy(desc(occurredAt), desc(id))
-      .limit(limit)
-      .all();
-    if (creditSales.length < limit || sumBy(creditSales, (sale) => sale.amount) >= balance) {
-      return allocateOpenDebts({ ...customer, createdAt }, balance, creditSales);
-    }
-  }
+  diff: RecordDiff<Item>,
+  getEffect: (record: Item) => [customerId: string | null, balanceEffect: number],
+): void {
+  const changes = mapSigned(diff, (record, sign) => {
+    const [customerId, balanceEffect] = getEffect(record);
+    return customerId === null ? [] : [{ customerId, balanceChange: sign * balanceEffect }];
+  }).flat();
+  addBalanceChanges(database, changes);
 }
 
 function buildSummary(
@@ -109,21 +76,15 @@ function buildSummary(
 }
 
 export function refreshCustomerSummaries(database: Database): void {
-  const results = listStaleCustomers(database).map((stale) => {
-    const debts = computeOpenDebts(database, stale);
-    return {
-      summary: buildSummary(stale, debts),
-      debts: debts.map((debt) => ({ ...debt, customerId: stale.customer.id })),
-    };
-  });
-  if (results.length === 0) return;
+  const accounts = getStaleCustomersQuery(database).all();
+  if (accounts.length === 0) return;
 
-  const summaries = results.map((result) => result.summary);
-  const debts = results.flatMap((result) => result.debts);
+  const debtsByCustomerId = refreshOpenDebts(database, accounts);
+  const summaries = accounts.map((account) =>
+    buildSummary(account, debtsByCustomerId[account.customer.id] ?? []),
+  );
   const customerIds = summaries.map((summary) => summary.customerId);
-  for (const table of [staleCustomers, customerSummaries, openDebts]) {
-    database.delete(table).where(isAmong(table.customerId, customerIds)).run();
-  }
-  database.insert(customerSummaries).select(selectRows(customerSummaries, summaries)).run();
-  database.insert(openDebts).select(selectRows(openDebts, debts)).run();
+  unmarkStaleCustomers(database, customerIds);
+  deleteSummaries(database, customerIds);
+  insertSummaries(database, summaries);
 }

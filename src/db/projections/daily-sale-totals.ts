@@ -5,12 +5,21 @@ import { toLocalDate } from '@/domain/dates';
 import { isRevenueKind } from '@/domain/effects';
 import type { Transaction } from '@/domain/records';
 
-import { isAmong, selectRows } from '../bulk';
+import { defineBulkInsert, isAmong } from '../bulk';
 import type { Database } from '../database';
 import { dailySaleTotals } from '../schema';
 import { mapSigned, type RecordDiff } from './record-diff';
 
 type SaleTotalRow = typeof dailySaleTotals.$inferSelect;
+
+const addToTotals = defineBulkInsert(dailySaleTotals, {
+  target: [dailySaleTotals.dimension, dailySaleTotals.date, dailySaleTotals.subject, dailySaleTotals.unit],
+  set: {
+    amount: sql`amount + excluded.amount`,
+    quantity: sql`quantity + excluded.quantity`,
+    saleCount: sql`sale_count + excluded.sale_count`,
+  },
+});
 
 function listChanges(transaction: Transaction, sign: number): SaleTotalRow[] {
   if (transaction.voided || !isRevenueKind(transaction.kind)) return [];
@@ -40,22 +49,9 @@ function listChanges(transaction: Transaction, sign: number): SaleTotalRow[] {
 
 export function updateDailySaleTotals(database: Database, diff: RecordDiff<Transaction>): void {
   const changes = mapSigned(diff, listChanges).flat();
-  if (changes.length === 0) return;
-  const { dimension, date, subject, unit, amount, saleCount } = dailySaleTotals;
-  database
-    .insert(dailySaleTotals)
-    .select(selectRows(dailySaleTotals, changes))
-    .onConflictDoUpdate({
-      target: [dimension, date, subject, unit],
-      set: {
-        amount: sql`amount + excluded.amount`,
-        quantity: sql`quantity + excluded.quantity`,
-        saleCount: sql`sale_count + excluded.sale_count`,
-      },
-    })
-    .run();
-
+  addToTotals(database, changes);
   if (diff.removed.length === 0) return;
+  const { dimension, date, amount, saleCount } = dailySaleTotals;
   const changedDates = uniq(changes.map((change) => change.date));
   // The condition on `dimension` is always true, and lets SQLite search the primary key.
   const isChangedRow = and(inArray(dimension, dimension.enumValues), isAmong(date, changedDates));

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { selectRows } from '../bulk';
+import { defineBulkInsert } from '../bulk';
 import type { Database } from '../database';
 import { payableBalances } from '../schema';
 import { mapSigned, type RecordDiff } from './record-diff';
@@ -10,6 +10,14 @@ interface PayableEffect {
   owedAmount?: number;
   paidAmount?: number;
 }
+
+const addToBalances = defineBulkInsert(payableBalances, {
+  target: payableBalances.payableId,
+  set: {
+    paidAmount: sql`paid_amount + excluded.paid_amount`,
+    openAmount: sql`open_amount + excluded.open_amount`,
+  },
+});
 
 export function updatePayableBalances<Item>(
   database: Database,
@@ -22,16 +30,5 @@ export function updatePayableBalances<Item>(
       ? []
       : [{ payableId, paidAmount: sign * paidAmount, openAmount: sign * (owedAmount - paidAmount) }];
   }).flat();
-  if (changes.length === 0) return;
-  database
-    .insert(payableBalances)
-    .select(selectRows(payableBalances, changes))
-    .onConflictDoUpdate({
-      target: payableBalances.payableId,
-      set: {
-        paidAmount: sql`paid_amount + excluded.paid_amount`,
-        openAmount: sql`open_amount + excluded.open_amount`,
-      },
-    })
-    .run();
+  addToBalances(database, changes);
 }

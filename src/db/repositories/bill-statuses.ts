@@ -1,14 +1,14 @@
 import { and, eq, or } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 
 import { type BillStatus, getBillStatus } from '@/domain/bill-status';
 import { toLocalDate } from '@/domain/dates';
-import { sumBy } from 'es-toolkit';
 import type { OpenDebt } from '@/domain/open-debts';
-import type { Database } from '../database';
 import type { Transaction } from '@/domain/records';
 
 import { isAmong } from '../bulk';
 import type { ReadContext } from '../context';
+import type { Database } from '../database';
 import { openDebts, transactions } from '../schema';
 import { findEntry, listEntries } from './entries';
 
@@ -50,5 +50,9 @@ export function findBillStatus(context: ReadContext, transactionId: string): Bil
   if (!customerId) return null;
 
   const wholeSale = { amount: sumBy(parts, (part) => part.amount), groupId: null };
-  return getBillStatus(wholeSale, listOpenDebts(context.database, customerId, parts), toLocalDate(context.now));
+  return getBillStatus(
+    wholeSale,
+    listOpenDebts(context.database, customerId, parts),
+    toLocalDate(context.now),
+  );
 }

@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
 import { addToDate, toLocalDate } from '@/domain/dates';
@@ -11,7 +11,6 @@ import { sumOrZero } from '../aggregates';
 import type { ReadContext, WriteContext } from '../context';
 import { saveRecord } from '../save-record';
 import { catalogItems, dailySaleTotals } from '../schema';
-import { isSaleTotalIn } from './sale-rankings';
 import { getShop } from './shop';
 
 const QUICK_ITEM_COUNT = 12;
@@ -40,14 +39,18 @@ export function listCatalogItems({ database }: ReadContext, search = ''): Catalo
 /** Returns the most frequently sold items. Today's sales do not count, so that the order holds all day. */
 export function listQuickItems({ database, now }: ReadContext): CatalogItem[] {
   const today = toLocalDate(now);
-  const range = { startDate: addToDate(today, -QUICK_ITEM_WINDOW_DAYS), endDate: addToDate(today, -1) };
+  const isRecent = between(
+    dailySaleTotals.date,
+    addToDate(today, -QUICK_ITEM_WINDOW_DAYS),
+    addToDate(today, -1),
+  );
   const recentSales = database
     .select({
       subject: dailySaleTotals.subject,
       saleCount: sumOrZero(dailySaleTotals.saleCount).as('sale_count'),
     })
     .from(dailySaleTotals)
-    .where(isSaleTotalIn('item', range))
+    .where(and(eq(dailySaleTotals.dimension, 'item'), isRecent))
     .groupBy(dailySaleTotals.subject)
     .as('recent_sales');
   return database

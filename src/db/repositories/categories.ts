@@ -2,11 +2,11 @@ import { and, desc, gte, inArray } from 'drizzle-orm';
 
 import { DAY_MS } from '@/domain/dates';
 import type { TransactionKind } from '@/domain/records';
-
 import { requiresCategory } from '@/domain/validation';
-import { getShop } from './shop';
+
 import type { ReadContext } from '../context';
 import { transactions } from '../schema';
+import { getShop } from './shop';
 
 const RECENT_WINDOW_MS = 7 * DAY_MS;
 

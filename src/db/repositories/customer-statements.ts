@@ -60,7 +60,11 @@ export function getCustomerStatement(
   const isCurrent = range === null || (range.startDate <= today && today <= range.endDate);
   const entries = listEntries(
     context,
-    and(isInLedgerOf(customerId), eq(transactions.voided, false), range ? isWithinDates(transactions.occurredAt, range) : undefined),
+    and(
+      isInLedgerOf(customerId),
+      eq(transactions.voided, false),
+      range ? isWithinDates(transactions.occurredAt, range) : undefined,
+    ),
     scope === 'recent' ? RECENT_LINE_COUNT : undefined,
   );
   const closingBalance = getClosingBalance(context.database, customerId, range);

@@ -1,10 +1,10 @@
 import { and, desc, eq, isNull, or } from 'drizzle-orm';
-import { diffFields } from '@/domain/field-diff';
-import { assertNotBlank } from '@/domain/validation';
 
+import { diffFields } from '@/domain/field-diff';
 import { assertOwner } from '@/domain/permissions';
 import type { Customer } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search-text';
+import { assertNotBlank } from '@/domain/validation';
 
 import type { ReadContext, WriteContext } from '../context';
 import { getRecord } from '../record-store';

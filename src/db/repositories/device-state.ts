@@ -1,14 +1,16 @@
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { deviceState } from '../schema';
 
 export type DeviceState = Omit<typeof deviceState.$inferSelect, 'id'>;
 
 const ROW_ID = 1;
 
+const getStateQuery = definePreparedQuery((database) => database.select().from(deviceState));
+
 export function getDeviceState(database: Database): DeviceState {
   return (
-    database.select().from(deviceState).get() ??
-    database.insert(deviceState).values({ id: ROW_ID }).returning().get()
+    getStateQuery(database).get() ?? database.insert(deviceState).values({ id: ROW_ID }).returning().get()
   );
 }
 

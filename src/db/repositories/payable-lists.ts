@@ -1,15 +1,18 @@
-import { and, asc, between, desc, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
-import { sumBy, uniqBy } from 'es-toolkit';
+import { and, asc, desc, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 
 import { toLocalDate } from '@/domain/dates';
-import { getComingWeek, getPayableStatus, type PayableSummary } from '@/domain/payables';
+import { getComingWeek, type PayableSummary } from '@/domain/payables';
 import { assertOwner, isOwner } from '@/domain/permissions';
 
 import { sumOrZero } from '../aggregates';
+import { isInPlaceholderRange } from '../conditions';
 import type { ReadContext } from '../context';
 import { isAfterCursor, PAGE_SIZE, type PageCursor, type ResultPage, toResultPage } from '../paging';
-import { openDebts, payableBalances, payables, transactions } from '../schema';
+import { definePreparedQuery } from '../prepared-query';
+import { payableBalances, payables, transactions } from '../schema';
 import { type Entry, listEntries } from './entries';
+import { sumDebtsDueIn } from './receivables';
 
 const RECENT_PAYABLE_LIMIT = 200;
 const SUGGESTION_LIMIT = 6;
@@ -19,6 +22,25 @@ const summaryColumns = {
   remainingAmount: sql<number>`${payables.amount} - ${payableBalances.paidAmount}`,
 };
 const isBalanceOfPayable = eq(payableBalances.payableId, payables.id);
+const isOpenPayable = and(isBalanceOfPayable, gt(payableBalances.openAmount, 0));
+
+// A cross join fixes SQLite's join order, here so that it reads only the open balances.
+const getOpenPayablesQuery = definePreparedQuery((database) =>
+  database
+    .select(summaryColumns)
+    .from(payableBalances)
+    .crossJoin(payables)
+    .where(isOpenPayable)
+    .orderBy(asc(payables.dueDate), asc(payables.createdAt)),
+);
+
+const getDueAmountQuery = definePreparedQuery((database) =>
+  database
+    .select({ amount: sumOrZero(payableBalances.openAmount) })
+    .from(payableBalances)
+    .crossJoin(payables)
+    .where(and(isOpenPayable, isInPlaceholderRange(payables.dueDate))),
+);
 
 export function findPayable({ database, actor }: ReadContext, id: string): PayableSummary | null {
   assertOwner(actor);
@@ -35,14 +57,7 @@ export function findPayable({ database, actor }: ReadContext, id: string): Payab
 /** Returns every open payable, the earliest due first. */
 export function listOpenPayables({ database, actor }: ReadContext): PayableSummary[] {
   assertOwner(actor);
-  // A cross join fixes SQLite's join order, here so that it reads only the open balances.
-  return database
-    .select(summaryColumns)
-    .from(payableBalances)
-    .crossJoin(payables)
-    .where(and(isBalanceOfPayable, gt(payableBalances.openAmount, 0)))
-    .orderBy(asc(payables.dueDate), asc(payables.createdAt))
-    .all();
+  return getOpenPayablesQuery(database).all();
 }
 
 /** The first page starts with every open payable. Paid and cancelled ones follow, the latest due first. */
@@ -89,16 +104,11 @@ export function suggestSuppliers({ database, actor }: ReadContext, text: string)
 }
 
 /** Sums what customers owe and what the shop owes that falls due this week; overdue amounts are not included. */
-export function sumDueThisWeek(context: ReadContext): { dueIn: number; dueOut: number } {
-  const today = toLocalDate(context.now);
-  const { startDate, endDate } = getComingWeek(today);
-  const duePayables = listOpenPayables(context).filter(
-    (payable) => getPayableStatus(payable, today) === 'dueThisWeek',
-  );
-  const debts = context.database
-    .select({ amount: sumOrZero(openDebts.remainingAmount) })
-    .from(openDebts)
-    .where(between(openDebts.dueDate, startDate, endDate))
-    .get();
-  return { dueIn: debts?.amount ?? 0, dueOut: sumBy(duePayables, (payable) => payable.remainingAmount) };
+export function sumDueThisWeek({ database, actor, now }: ReadContext): { dueIn: number; dueOut: number } {
+  assertOwner(actor);
+  const week = getComingWeek(toLocalDate(now));
+  return {
+    dueIn: sumDebtsDueIn(database, week),
+    dueOut: getDueAmountQuery(database).get({ ...week })?.amount ?? 0,
+  };
 }

@@ -2,8 +2,8 @@ import { assertValidAmount } from '@/domain/money';
 import { deriveSettlementId, isPayableOpen, type PayableSummary } from '@/domain/payables';
 import { assertOwner } from '@/domain/permissions';
 import type { MoneyMethod, Payable, Transaction } from '@/domain/records';
-
 import { assertNotBlank } from '@/domain/validation';
+
 import type { WriteContext } from '../context';
 import { findRecord, getRecord } from '../record-store';
 import { saveRecord } from '../save-record';

@@ -1,13 +1,18 @@
 /** Totals of what customers owe and have paid in advance. */
-import { and, count, eq, gt, gte, lt, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, lt, type SQL } from 'drizzle-orm';
 
-import { addToDate, toLocalDate } from '@/domain/dates';
+import { addToDate, type DateRange, toLocalDate } from '@/domain/dates';
 import { assertOwner } from '@/domain/permissions';
 
 import { sumOrZero } from '../aggregates';
+import { isInPlaceholderRange } from '../conditions';
 import type { ReadContext } from '../context';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { customerSummaries, openDebts } from '../schema';
+
+const MIN_DATE = '0000-01-01';
+const MAX_DATE = '9999-12-31';
 
 /** The unpaid amounts, by days past their due date. */
 export interface Ageing {
@@ -23,15 +28,15 @@ export interface BalanceTotal {
   customerCount: number;
 }
 
-function sumOpenDebts(database: Database, ...conditions: (SQL | undefined)[]): number {
-  const amount = sumOrZero(openDebts.remainingAmount);
-  return (
-    database
-      .select({ amount })
-      .from(openDebts)
-      .where(and(...conditions))
-      .get()?.amount ?? 0
-  );
+const getDueAmountQuery = definePreparedQuery((database) =>
+  database
+    .select({ amount: sumOrZero(openDebts.remainingAmount) })
+    .from(openDebts)
+    .where(isInPlaceholderRange(openDebts.dueDate)),
+);
+
+export function sumDebtsDueIn(database: Database, range: DateRange): number {
+  return getDueAmountQuery(database).get({ ...range })?.amount ?? 0;
 }
 
 function sumBalances(database: Database, condition: SQL): BalanceTotal {
@@ -58,18 +63,21 @@ export function isOverdueDebt({ now }: ReadContext): SQL {
 /** Covers all customers when `customerId` is omitted. */
 export function getOverdueAmount(context: ReadContext, customerId?: string): number {
   const isOwedByCustomer = customerId === undefined ? undefined : eq(openDebts.customerId, customerId);
-  return sumOpenDebts(context.database, isOverdueDebt(context), isOwedByCustomer);
+  const total = context.database
+    .select({ amount: sumOrZero(openDebts.remainingAmount) })
+    .from(openDebts)
+    .where(and(isOverdueDebt(context), isOwedByCustomer))
+    .get();
+  return total?.amount ?? 0;
 }
 
 export function getAgeing({ database, actor, now }: ReadContext): Ageing {
   assertOwner(actor);
   const today = toLocalDate(now);
-  const isOverdueAtMost = (dayCount: number): SQL => gte(openDebts.dueDate, addToDate(today, -dayCount));
-  const isOverdueMoreThan = (dayCount: number): SQL => lt(openDebts.dueDate, addToDate(today, -dayCount));
   return {
-    notDue: sumOpenDebts(database, isOverdueAtMost(0)),
-    upTo30Days: sumOpenDebts(database, isOverdueMoreThan(0), isOverdueAtMost(30)),
-    upTo60Days: sumOpenDebts(database, isOverdueMoreThan(30), isOverdueAtMost(60)),
-    over60Days: sumOpenDebts(database, isOverdueMoreThan(60)),
+    notDue: sumDebtsDueIn(database, { startDate: today, endDate: MAX_DATE }),
+    upTo30Days: sumDebtsDueIn(database, { startDate: addToDate(today, -30), endDate: addToDate(today, -1) }),
+    upTo60Days: sumDebtsDueIn(database, { startDate: addToDate(today, -60), endDate: addToDate(today, -31) }),
+    over60Days: sumDebtsDueIn(database, { startDate: MIN_DATE, endDate: addToDate(today, -61) }),
   };
 }

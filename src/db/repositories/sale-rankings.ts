@@ -1,13 +1,15 @@
-import { and, between, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/dates';
 import { assertOwner } from '@/domain/permissions';
 import type { Customer } from '@/domain/records';
 
 import { sumOrZero } from '../aggregates';
-import { isAmong } from '../bulk';
+import { isInPlaceholderRange } from '../conditions';
 import type { ReadContext } from '../context';
-import { customers, dailySaleTotals } from '../schema';
+import { definePreparedQuery } from '../prepared-query';
+import { findRecords } from '../record-store';
+import { dailySaleTotals } from '../schema';
 
 const TOP_COUNT = 5;
 const NO_LIMIT = -1;
@@ -16,21 +18,8 @@ type SaleTotalRow = typeof dailySaleTotals.$inferSelect;
 export type SaleTotal = Omit<SaleTotalRow, 'dimension' | 'date'>;
 export type BuyerTotal = SaleTotal & Pick<Customer, 'name' | 'note'>;
 
-export function isSaleTotalIn(dimension: SaleTotalRow['dimension'], range: DateRange): SQL | undefined {
-  return and(
-    eq(dailySaleTotals.dimension, dimension),
-    between(dailySaleTotals.date, range.startDate, range.endDate),
-  );
-}
-
-function listRanking(
-  { database, actor }: ReadContext,
-  dimension: SaleTotalRow['dimension'],
-  range: DateRange,
-  limit: number,
-): SaleTotal[] {
-  assertOwner(actor);
-  const { subject, unit, amount, quantity, saleCount } = dailySaleTotals;
+const getRankingQuery = definePreparedQuery((database) => {
+  const { dimension, date, subject, unit, amount, quantity, saleCount } = dailySaleTotals;
   return database
     .select({
       subject,
@@ -40,11 +29,20 @@ function listRanking(
       saleCount: sumOrZero(saleCount),
     })
     .from(dailySaleTotals)
-    .where(isSaleTotalIn(dimension, range))
+    .where(and(eq(dimension, sql.placeholder('dimension')), isInPlaceholderRange(date)))
     .groupBy(subject, unit)
     .orderBy(desc(sumOrZero(amount)), subject)
-    .limit(limit)
-    .all();
+    .limit(sql.placeholder('limit'));
+});
+
+function listRanking(
+  { database, actor }: ReadContext,
+  dimension: SaleTotalRow['dimension'],
+  range: DateRange,
+  limit: number,
+): SaleTotal[] {
+  assertOwner(actor);
+  return getRankingQuery(database).all({ ...range, dimension, limit });
 }
 
 /** Amounts are those of the lines, before any discount on the sale. */
@@ -59,16 +57,8 @@ export function listWorkerTakings(context: ReadContext, range: DateRange): SaleT
 
 export function listTopBuyers(context: ReadContext, range: DateRange): BuyerTotal[] {
   const totals = listRanking(context, 'customer', range, TOP_COUNT);
-  const buyers = context.database
-    .select({ id: customers.id, name: customers.name, note: customers.note })
-    .from(customers)
-    .where(
-      isAmong(
-        customers.id,
-        totals.map((total) => total.subject),
-      ),
-    )
-    .all();
+  const buyerIds = totals.map((total) => total.subject);
+  const buyers = findRecords(context.database, 'customer', buyerIds);
   return totals.flatMap((total) => {
     const buyer = buyers.find(({ id }) => id === total.subject);
     return buyer ? [{ ...total, name: buyer.name, note: buyer.note }] : [];

@@ -9,7 +9,7 @@ import { toLineItem } from '@/domain/sale-lines';
 
 import type { ReadContext, WriteContext } from '../context';
 import { getRecord } from '../record-store';
-import { findCustomerAccount } from './customer-accounts';
+import { getCustomerBalance } from './balances';
 import { getDeviceState, updateDeviceState } from './device-state';
 import { getShop } from './shop';
 import { createTransaction } from './transactions';
@@ -37,8 +37,9 @@ export function createSale(context: WriteContext, draft: SaleDraft): Transaction
   if (errorCode !== null) throw new RangeError(`draft is invalid: ${errorCode}`);
 
   const { features } = BUSINESS_PROFILES[getShop(context.database).business.type];
-  const customer = draft.customerId === null ? null : findCustomerAccount(context, draft.customerId);
-  const payments = allocatePayments(draft, customer?.balance ?? 0);
+  const customer =
+    draft.customerId === null ? null : getRecord(context.database, 'customer', draft.customerId);
+  const payments = allocatePayments(draft, customer ? getCustomerBalance(context.database, customer.id) : 0);
   const occurredAt = draft.date ? moveToDate(context.now, draft.date) : context.now;
   const termsDueDate = features.hasPaymentTerms && customer ? getDefaultDueDate(customer, occurredAt) : null;
   const firstPartFields = {

@@ -5,9 +5,9 @@ import { CreditLimitError, findCreditLimitExcess } from '@/domain/credit-limit';
 import { type LocalDate, moveToDate } from '@/domain/dates';
 import { getBalanceEffect } from '@/domain/effects';
 import { diffFields } from '@/domain/field-diff';
-import { assertNotBlank, assertValidTransaction } from '@/domain/validation';
 import { assertOwner, getVisibleSince } from '@/domain/permissions';
 import type { PaymentMethod, Transaction, TransactionKind } from '@/domain/records';
+import { assertNotBlank, assertValidTransaction } from '@/domain/validation';
 
 import type { WriteContext } from '../context';
 import { getRecord } from '../record-store';

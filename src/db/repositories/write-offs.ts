@@ -1,6 +1,6 @@
 import type { Transaction } from '@/domain/records';
-
 import { assertNotBlank } from '@/domain/validation';
+
 import type { WriteContext } from '../context';
 import { addAuditEntry } from './audit-entries';
 import { getCustomerBalance } from './balances';
