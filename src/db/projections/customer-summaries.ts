@@ -1,11 +1,14 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { partition } from 'es-toolkit';
 
+import { getBalanceEffect } from '@/domain/effects';
 import type { OpenDebt } from '@/domain/open-debts';
 import { toPhoneSearchDigits } from '@/domain/phone';
-import type { Customer } from '@/domain/records';
+import type { Customer, Transaction } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search-text';
 
-import { defineBulkDelete, defineBulkInsert } from '../bulk';
+import { defineBulkDelete, defineBulkInsert, isAmong } from '../bulk';
 import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { carryForwards, customers, customerSummaries, staleCustomers, transactions } from '../schema';
@@ -16,6 +19,10 @@ interface StaleCustomer {
   customer: Customer;
   balance: number;
   lastEntryAt: number | null;
+}
+
+function selectLastEntryTime(customerId: SQLiteColumn): SQL<number | null> {
+  return sql`(select max(occurred_at) from ${transactions} where customer_id = ${customerId})`;
 }
 
 const addBalanceChanges = defineBulkInsert(staleCustomers, {
@@ -32,9 +39,7 @@ const getStaleCustomersQuery = definePreparedQuery((database) =>
     .select({
       customer: customers,
       balance: sql<number>`coalesce(${customerSummaries.balance}, 0) + ${staleCustomers.balanceChange}`,
-      lastEntryAt: sql<
-        number | null
-      >`(select max(occurred_at) from ${transactions} where customer_id = ${customers.id})`,
+      lastEntryAt: selectLastEntryTime(customers.id),
       firstCarryForwardAt: sql<
         number | null
       >`(select min(cutoff_at) from ${carryForwards} where subject_id = ${customers.id})`,
@@ -43,6 +48,13 @@ const getStaleCustomersQuery = definePreparedQuery((database) =>
     .crossJoin(customers)
     .leftJoin(customerSummaries, eq(customerSummaries.customerId, customers.id))
     .where(eq(customers.id, staleCustomers.customerId)),
+);
+
+const getActivityUpdateQuery = definePreparedQuery((database) =>
+  database
+    .update(customerSummaries)
+    .set({ lastActivityAt: selectLastEntryTime(customerSummaries.customerId) })
+    .where(isAmong(customerSummaries.customerId, sql.placeholder('customerIds'))),
 );
 
 export function markStaleCustomers<Item>(
@@ -55,6 +67,18 @@ export function markStaleCustomers<Item>(
     return customerId === null ? [] : [{ customerId, balanceChange: sign * balanceEffect }];
   }).flat();
   addBalanceChanges(database, changes);
+}
+
+/** A sale that is paid at once changes no debt, so it only updates its customer's last activity. */
+export function updateCustomerEntries(database: Database, { removed, added }: RecordDiff<Transaction>): void {
+  const [paidSales, otherEntries] = partition(added, ({ kind }) => kind === 'sale');
+  markStaleCustomers(database, { removed, added: otherEntries }, (entry) => [
+    entry.customerId,
+    getBalanceEffect(entry),
+  ]);
+  const customerIds = paidSales.flatMap((sale) => sale.customerId ?? []);
+  if (customerIds.length > 0)
+    getActivityUpdateQuery(database).run({ customerIds: JSON.stringify(customerIds) });
 }
 
 function buildSummary(

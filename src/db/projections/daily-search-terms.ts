@@ -1,16 +1,25 @@
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
 
 import { toLocalDate } from '@/domain/dates';
 import type { Transaction } from '@/domain/records';
 
-import { isAmong, selectRows } from '../bulk';
+import { defineBulkInsert, isAmong } from '../bulk';
 import { isWithinDates } from '../conditions';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { dailySearchTerms, transactions } from '../schema';
 import type { RecordDiff } from './record-diff';
 
 const TERM_SEPARATOR = '\n';
+
+const insertTerms = defineBulkInsert(dailySearchTerms);
+const getDeleteQuery = definePreparedQuery((database) =>
+  database
+    .delete(dailySearchTerms)
+    .where(isAmong(dailySearchTerms.date, sql.placeholder('dates')))
+    .returning(),
+);
 
 /** The brackets keep a tag from matching a part of another. */
 export function formatTag(value: string | number): string {
@@ -31,17 +40,14 @@ function mergeTerms(storedTerms: string | undefined, terms: string[]): string {
 
 function addTerms(database: Database, added: Transaction[]): void {
   const addedByDate = groupBy(added, (transaction) => toLocalDate(transaction.occurredAt));
-  const isChanged = isAmong(dailySearchTerms.date, Object.keys(addedByDate));
-  const storedRows = keyBy(
-    database.delete(dailySearchTerms).where(isChanged).returning().all(),
-    (row) => row.date,
-  );
+  const dates = JSON.stringify(Object.keys(addedByDate));
+  const storedRows = keyBy(getDeleteQuery(database).all({ dates }), (row) => row.date);
   const rows = Object.entries(addedByDate).map(([date, records]) => ({
     date,
     tags: mergeTerms(storedRows[date]?.tags, records.flatMap(listTags)),
     texts: mergeTerms(storedRows[date]?.texts, records.flatMap(listTexts)),
   }));
-  database.insert(dailySearchTerms).select(selectRows(dailySearchTerms, rows)).run();
+  insertTerms(database, rows);
 }
 
 function deleteEmptiedDates(database: Database, removed: Transaction[]): void {

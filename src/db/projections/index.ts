@@ -1,9 +1,9 @@
-import { getBalanceEffect, getCashEffect } from '@/domain/effects';
+import { getCashEffect } from '@/domain/effects';
 import type { Entity, RecordByEntity } from '@/domain/records';
 
 import type { Database } from '../database';
 import { updateCashBalance } from './cash-balance';
-import { markStaleCustomers, refreshCustomerSummaries } from './customer-summaries';
+import { markStaleCustomers, refreshCustomerSummaries, updateCustomerEntries } from './customer-summaries';
 import { updateDailySaleTotals } from './daily-sale-totals';
 import { updateDailySearchTerms } from './daily-search-terms';
 import { updateDailyTotals } from './daily-totals';
@@ -27,10 +27,7 @@ const UPDATERS: { [E in Entity]?: (database: Database, diff: RecordDiff<RecordBy
       payableId,
       paidAmount: voided ? 0 : amount,
     }));
-    markStaleCustomers(database, diff, (transaction) => [
-      transaction.customerId,
-      getBalanceEffect(transaction),
-    ]);
+    updateCustomerEntries(database, diff);
   },
   payable: (database, diff) => {
     updatePayableBalances(database, diff, ({ id, amount, cancelled }) => ({

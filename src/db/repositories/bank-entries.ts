@@ -24,7 +24,7 @@ export interface BankEntry extends BankPayment, Pick<Transaction, 'kind' | 'occu
 }
 
 /** The SQL form of `isIncomingBankPayment`. */
-function isBankPaymentIn(range: DateRange): SQL | undefined {
+export function isBankPaymentIn(range: DateRange): SQL | undefined {
   const { occurredAt, method, kind, voided } = transactions;
   return and(
     isWithinDates(occurredAt, range),

@@ -6,6 +6,7 @@ import { getCashEffect } from '@/domain/effects';
 import { assertValidAmount } from '@/domain/money';
 import { assertOwner } from '@/domain/permissions';
 import { type CashMovement, TRANSACTION_KINDS } from '@/domain/records';
+import { assertNotBlank } from '@/domain/validation';
 
 import { sumOrZero } from '../aggregates';
 import type { ReadContext, WriteContext } from '../context';
@@ -160,7 +161,7 @@ export function voidCashMovement(
   assertOwner(context.actor);
   const movement = getRecord(context.database, 'cashMovement', id);
   if (movement.voided) throw new Error(`cash movement ${id} is already voided`);
-  if (reason.trim() === '') throw new Error('reason must not be blank');
+  assertNotBlank('reason', reason);
   saveRecord(context, 'cashMovement', { ...movement, voided: true, voidReason: reason });
   addAuditEntry(context, 'cash.voided', id, { reason });
 }

@@ -1,9 +1,8 @@
-import { and, desc, eq, inArray, lt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { groupBy, orderBy, sumBy } from 'es-toolkit';
-import { v5 as deriveUuid } from 'uuid';
+import { v5 as createNameBasedId } from 'uuid';
 
-import { INCOMING_KINDS } from '@/domain/bank-payments';
 import { getPeriodRange, MINUTE_MS, toLocalDate } from '@/domain/dates';
 import { getCashEffect } from '@/domain/effects';
 import { sumKindTotals } from '@/domain/kind-totals';
@@ -17,6 +16,7 @@ import type { ReadContext, WriteContext } from '../context';
 import { cashMovements, devices, transactions } from '../schema';
 import { addAuditEntry } from './audit-entries';
 import { getCashOnHand } from './balances';
+import { isBankPaymentIn } from './bank-entries';
 import { saveNewMovement } from './cash';
 import { getDeviceState } from './device-state';
 import { type Entry, listEntries } from './entries';
@@ -75,13 +75,7 @@ function sumByAuthor({ database, now }: ReadContext): AuthorTotal[] {
 }
 
 function listUnverifiedBankEntries(context: ReadContext): Entry[] {
-  const { occurredAt, method, kind, voided } = transactions;
-  const isIncoming = and(
-    isToday(occurredAt, context.now),
-    eq(method, 'bank'),
-    inArray(kind, INCOMING_KINDS),
-    eq(voided, false),
-  );
+  const isIncoming = isBankPaymentIn(getPeriodRange(toLocalDate(context.now), 'day'));
   return listEntries(context, isIncoming).filter((entry) => entry.receiptStatus !== 'verified');
 }
 
@@ -116,10 +110,10 @@ export function closeDay(
   const { database, actor, now } = context;
   assertOwner(actor);
   const amount = countedAmount - getCashOnHand(database);
-  if (countedAmount !== 0) assertValidAmount(countedAmount);
-  if (amount !== 0) assertValidAmount(Math.abs(amount));
+  assertValidAmount(countedAmount, 0);
+  assertValidAmount(Math.abs(amount), 0);
   // Two offline devices that record the same count derive the same id, so its difference applies once.
-  const id = deriveUuid(
+  const id = createNameBasedId(
     `count:${toLocalDate(now)}:${listTodayCounts(context).length}`,
     getShop(database).business.id,
   );

@@ -1,11 +1,13 @@
 /** Transactions as screens show them. The role filter for transactions is here and nowhere else. */
-import { and, desc, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { toLocalDate, toTimestamp } from '@/domain/dates';
 import { getVisibleSince } from '@/domain/permissions';
 import type { Receipt, Transaction } from '@/domain/records';
 
 import type { ReadContext } from '../context';
+import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { bankConfirmations, customers, receipts, transactions } from '../schema';
 import { selectSyncState, type SyncState } from './outbox';
 
@@ -30,9 +32,16 @@ export const linkedReceiptId = sql`(
   order by linked.status = 'verified' desc, linked.created_at desc limit 1
 )`;
 
-/** Returns the entries that match `condition` and that the actor may see, newest first. */
-export function listEntries(context: ReadContext, condition: SQL | undefined, limit = NO_LIMIT): Entry[] {
-  return context.database
+interface EntryQuery {
+  prepare(): { all(placeholderValues?: Record<string, unknown>): Entry[] };
+}
+
+function buildEntryQuery(
+  database: Database,
+  condition: SQL | undefined,
+  limit: number | Placeholder,
+): EntryQuery {
+  return database
     .select({
       ...getTableColumns(transactions),
       customerName: customers.name,
@@ -45,9 +54,19 @@ export function listEntries(context: ReadContext, condition: SQL | undefined, li
     .leftJoin(customers, eq(customers.id, transactions.customerId))
     .leftJoin(receipts, eq(receipts.id, linkedReceiptId))
     .leftJoin(bankConfirmations, eq(bankConfirmations.id, transactions.id))
-    .where(and(condition, isVisibleTransaction(context)))
+    .where(condition)
     .orderBy(desc(transactions.occurredAt), desc(transactions.id))
-    .limit(limit)
+    .limit(limit);
+}
+
+const getEntriesSinceQuery = definePreparedQuery((database) =>
+  buildEntryQuery(database, gte(transactions.occurredAt, sql.placeholder('start')), sql.placeholder('limit')),
+);
+
+/** Returns the entries that match `condition` and that the actor may see, newest first. */
+export function listEntries(context: ReadContext, condition: SQL | undefined, limit = NO_LIMIT): Entry[] {
+  return buildEntryQuery(context.database, and(condition, isVisibleTransaction(context)), limit)
+    .prepare()
     .all();
 }
 
@@ -55,6 +74,7 @@ export function findEntry(context: ReadContext, id: string): Entry | null {
   return listEntries(context, eq(transactions.id, id), 1)[0] ?? null;
 }
 
-export function listTodayEntries(context: ReadContext, limit: number): Entry[] {
-  return listEntries(context, gte(transactions.occurredAt, toTimestamp(toLocalDate(context.now))), limit);
+/** Every role may see today's entries. */
+export function listTodayEntries({ database, now }: ReadContext, limit: number): Entry[] {
+  return getEntriesSinceQuery(database).all({ start: toTimestamp(toLocalDate(now)), limit });
 }

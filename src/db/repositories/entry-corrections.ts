@@ -2,15 +2,18 @@
 import { eq } from 'drizzle-orm';
 
 import { type LocalDate, moveToDate, toLocalDate } from '@/domain/dates';
-import { computeUnitemizedAmount, listAllowedMethods } from '@/domain/entry-correction';
+import { computeUnitemizedAmount, listAllowedMethods, OverpaymentError } from '@/domain/entry-correction';
 import { assertOwner, PermissionError } from '@/domain/permissions';
 import type { ReviewItem, Transaction } from '@/domain/records';
 
 import type { WriteContext } from '../context';
 import { findRecord, getRecord } from '../record-store';
 import { transactions } from '../schema';
+import { getCustomerBalance } from './balances';
 import { setManualConfirmation } from './bank-confirmations';
 import { findEntry } from './entries';
+import { findLinkedPayable, isCreditExpense } from './expense-payable';
+import { findPayable } from './payable-lists';
 import { createReviewItem } from './review-items';
 import { editTransaction, type TransactionChanges, voidTransaction } from './transactions';
 
@@ -57,6 +60,20 @@ function buildPartChanges(part: Transaction, correction: EntryCorrection, now: n
   };
 }
 
+/** Returns what is still owed after an edit that lowered a debt, and 0 after any other edit. */
+function getRemainingDebt(context: WriteContext, previous: Transaction, edited: Transaction): number {
+  const { kind, amount, customerId } = edited;
+  if (kind === 'write_off' && customerId !== null) {
+    const lowersBalance = amount > previous.amount || customerId !== previous.customerId;
+    return lowersBalance ? getCustomerBalance(context.database, customerId) : 0;
+  }
+  const lowersPayable = isCreditExpense(edited)
+    ? amount < previous.amount
+    : kind === 'supplier_payment' && amount > previous.amount;
+  const payable = lowersPayable ? findLinkedPayable(context.database, edited) : null;
+  return (payable && findPayable(context, payable.id))?.remainingAmount ?? 0;
+}
+
 function editPart(context: WriteContext, part: Transaction, changes: TransactionChanges): Transaction {
   if (changes.method !== undefined && !listAllowedMethods(part).includes(changes.method)) {
     throw new Error(
@@ -64,6 +81,10 @@ function editPart(context: WriteContext, part: Transaction, changes: Transaction
     );
   }
   const editedPart = editTransaction(context, part.id, changes);
+  // The excess would be an advance that nobody paid, or spent money that no expense counts.
+  const remainingDebt = getRemainingDebt(context, part, editedPart);
+  if (remainingDebt < 0) throw new OverpaymentError(-remainingDebt);
+
   const isOtherPayment = editedPart.amount !== part.amount || editedPart.method !== part.method;
   if (isOtherPayment && findRecord(context.database, 'bankConfirmation', part.id)?.confirmed) {
     setManualConfirmation(context, part.id, false);

@@ -6,8 +6,9 @@ import type { AuditEntry, Payable, ReviewItem } from '@/domain/records';
 
 import type { ReadContext } from '../context';
 import { findRecord } from '../record-store';
-import { auditEntries, payables, reviewItems, transactions } from '../schema';
+import { auditEntries, reviewItems, transactions } from '../schema';
 import { type Entry, findEntry, listEntries } from './entries';
+import { findLinkedPayable } from './expense-payable';
 
 export interface EntryDetails {
   entry: Entry;
@@ -28,11 +29,6 @@ function listParts(context: ReadContext, entry: Entry): Entry[] {
   if (entry.groupId === null) return [entry];
   const parts = listEntries(context, eq(transactions.groupId, entry.groupId));
   return sortBy(parts, [(part) => Number(part.id !== entry.groupId), 'method']);
-}
-
-function findLinkedPayable({ database }: ReadContext, entry: Entry): Payable | null {
-  if (entry.payableId !== null) return findRecord(database, 'payable', entry.payableId);
-  return database.select().from(payables).where(eq(payables.expenseTransactionId, entry.id)).get() ?? null;
 }
 
 function listAuditTrail({ database }: ReadContext, id: string): AuditEntry[] {
@@ -65,7 +61,7 @@ export function findEntryDetails(context: ReadContext, id: string): EntryDetails
     parts,
     firstPart: parts[0] ?? entry,
     deviceLabel: findRecord(context.database, 'device', entry.deviceId)?.label ?? null,
-    payable: isOwner(context.actor) ? findLinkedPayable(context, entry) : null,
+    payable: isOwner(context.actor) ? findLinkedPayable(context.database, entry) : null,
     auditTrail: isOwner(context.actor) ? listAuditTrail(context, id) : [],
     openReports: listOpenReports(context, id),
   };

@@ -4,6 +4,7 @@ import type { Payable, Transaction } from '@/domain/records';
 
 import type { WriteContext } from '../context';
 import type { Database } from '../database';
+import { findRecord } from '../record-store';
 import { saveRecord } from '../save-record';
 import { payables, transactions } from '../schema';
 
@@ -11,8 +12,10 @@ export function isCreditExpense({ kind, method }: Pick<Transaction, 'kind' | 'me
   return kind === 'expense' && method === 'credit';
 }
 
-function findOpenedPayable(database: Database, expenseId: string): Payable | null {
-  return database.select().from(payables).where(eq(payables.expenseTransactionId, expenseId)).get() ?? null;
+/** Returns the payable that the transaction pays or opened. */
+export function findLinkedPayable(database: Database, { id, payableId }: Transaction): Payable | null {
+  if (payableId !== null) return findRecord(database, 'payable', payableId);
+  return database.select().from(payables).where(eq(payables.expenseTransactionId, id)).get() ?? null;
 }
 
 /** Returns the non-voided payments of the payable that the expense opened. */
@@ -27,7 +30,8 @@ export function listSupplierPayments(database: Database, expenseId: string): Tra
 
 /** Carries an edit or void of an expense on credit over to the payable that it opened. */
 export function updateExpensePayable(context: WriteContext, expense: Transaction): void {
-  const payable = findOpenedPayable(context.database, expense.id);
+  if (!isCreditExpense(expense)) return;
+  const payable = findLinkedPayable(context.database, expense);
   if (!payable || payable.cancelled) return;
 
   const { amount, category, voided, voidReason } = expense;

@@ -1,9 +1,11 @@
+import { OverpaymentError } from '@/domain/entry-correction';
 import { PermissionError } from '@/domain/permissions';
 import { buildPayable } from '@dev/factories';
 import { createTestDevice, type TestDevice } from '@dev/testing/test-device';
 import { NOW, TODAY } from '@dev/testing/test-shop';
 
 import { listRecords } from '../record-store';
+import { editEntry } from './entry-corrections';
 import { createExpense } from './expenses';
 import { findPayable, listOpenPayables } from './payable-lists';
 import { cancelPayable, editPayable, payPayable } from './payables';
@@ -135,6 +137,21 @@ describe('the payable of an expense on credit', () => {
     device.owner.write(voidTransaction, expenseId, 'Goods returned');
 
     expect(getFigures()).toMatchObject({ expenses: 250_00, cashOnHand: 750_00 });
+  });
+
+  test('prevents the expense from falling below what was paid', () => {
+    payInCash(250_00);
+    const correction = { id: expenseId, amountsByPartId: { [expenseId]: 249_99 } };
+
+    expect(() => device.owner.write(editEntry, correction)).toThrow(OverpaymentError);
+  });
+
+  test('prevents a payment from rising above the expense', () => {
+    const { id } = payInCash(250_00);
+
+    expect(() => device.owner.write(editEntry, { id, amountsByPartId: { [id]: 600_01 } })).toThrow(
+      OverpaymentError,
+    );
   });
 
   test('voids the expense when it is cancelled unpaid', () => {

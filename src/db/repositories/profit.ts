@@ -1,4 +1,4 @@
-import { and, desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, inArray, sql } from 'drizzle-orm';
 import { groupBy, pick } from 'es-toolkit';
 
 import { type DateRange, type LocalDate, toLocalDate } from '@/domain/dates';
@@ -14,9 +14,10 @@ import {
 } from '@/domain/report-period';
 
 import { sumOrZero } from '../aggregates';
+import { isInPlaceholderRange } from '../conditions';
 import type { ReadContext } from '../context';
+import { definePreparedQuery } from '../prepared-query';
 import { dailyTotals } from '../schema';
-import { isVisibleTotalIn } from './totals';
 
 export const PROFIT_SIDES = ['revenue', 'expenses'] as const;
 export type ProfitSide = (typeof PROFIT_SIDES)[number];
@@ -45,35 +46,47 @@ export interface ProfitReport extends ProfitBreakdown {
 const PROFIT_KINDS = TRANSACTION_KINDS.filter((kind) => isRevenueKind(kind) || isExpenseKind(kind));
 
 /** Listing the kinds lets each query read only the covering index `daily_totals_by_kind`. */
-function isProfitTotalIn(context: ReadContext, range: DateRange): SQL | undefined {
-  return and(inArray(dailyTotals.kind, PROFIT_KINDS), isVisibleTotalIn(context, range));
-}
+const isProfitTotalInRange = and(
+  inArray(dailyTotals.kind, PROFIT_KINDS),
+  isInPlaceholderRange(dailyTotals.date),
+);
+
+const getCategoryTotalsQuery = definePreparedQuery((database) => {
+  const kind = sql<TransactionKind>`iif(${dailyTotals.kind} = 'credit_sale', 'sale', ${dailyTotals.kind})`;
+  const category = sql<string>`iif(${dailyTotals.kind} = 'write_off', '', ${dailyTotals.category})`;
+  const amount = sumOrZero(dailyTotals.amount);
+  return database
+    .select({ kind, category, amount })
+    .from(dailyTotals)
+    .where(isProfitTotalInRange)
+    .groupBy(category, kind)
+    .orderBy(desc(amount), category);
+});
+
+const getDateTotalsQuery = definePreparedQuery((database) => {
+  const { kind, date, amount } = dailyTotals;
+  return database
+    .select({ kind, date, amount: sumOrZero(amount) })
+    .from(dailyTotals)
+    .where(isProfitTotalInRange)
+    .groupBy(kind, date);
+});
+
+const getKindTotalsQuery = definePreparedQuery((database) => {
+  const { kind, amount } = dailyTotals;
+  return database
+    .select({ kind, amount: sumOrZero(amount) })
+    .from(dailyTotals)
+    .where(isProfitTotalInRange)
+    .groupBy(kind);
+});
 
 function toProfitTotals({ revenue, expenses }: Record<ProfitSide, number>): ProfitTotals {
   return { revenue, expenses, profit: revenue - expenses };
 }
 
-function sumByCategory(context: ReadContext, range: DateRange): CategoryTotal[] {
-  const kind = sql<TransactionKind>`iif(${dailyTotals.kind} = 'credit_sale', 'sale', ${dailyTotals.kind})`;
-  const category = sql<string>`iif(${dailyTotals.kind} = 'write_off', '', ${dailyTotals.category})`;
-  const amount = sumOrZero(dailyTotals.amount);
-  return context.database
-    .select({ kind, category, amount })
-    .from(dailyTotals)
-    .where(isProfitTotalIn(context, range))
-    .groupBy(category, kind)
-    .orderBy(desc(amount), category)
-    .all();
-}
-
 function sumByBar(context: ReadContext, { unit, range, barDates }: ChartAxis): ProfitBreakdown['bars'] {
-  const { kind, date, amount } = dailyTotals;
-  const totals = context.database
-    .select({ kind, date, amount: sumOrZero(amount) })
-    .from(dailyTotals)
-    .where(isProfitTotalIn(context, range))
-    .groupBy(kind, date)
-    .all();
+  const totals = getDateTotalsQuery(context.database).all({ ...range });
   const totalsByBarDate = groupBy(totals, (total) =>
     unit === 'day' ? total.date : total.date.replace(/\d\d$/, '01'),
   );
@@ -85,7 +98,7 @@ function sumByBar(context: ReadContext, { unit, range, barDates }: ChartAxis): P
 
 export function getProfitBreakdown(context: ReadContext, period: ReportPeriod): ProfitBreakdown {
   assertOwner(context.actor);
-  const categories = sumByCategory(context, period.range);
+  const categories = getCategoryTotalsQuery(context.database).all({ ...period.range });
   const axis = createChartAxis(period, toLocalDate(context.now));
   return {
     period,
@@ -102,11 +115,6 @@ export function getProfitBreakdown(context: ReadContext, period: ReportPeriod): 
 export function getProfitReport(context: ReadContext, period: ReportPeriod): ProfitReport {
   const breakdown = getProfitBreakdown(context, period);
   const range = getComparisonRange(period, toLocalDate(context.now));
-  const totals = context.database
-    .select({ kind: dailyTotals.kind, amount: sumOrZero(dailyTotals.amount) })
-    .from(dailyTotals)
-    .where(isProfitTotalIn(context, range))
-    .groupBy(dailyTotals.kind)
-    .all();
+  const totals = getKindTotalsQuery(context.database).all({ ...range });
   return { ...breakdown, comparison: { range, totals: toProfitTotals(sumKindTotals(totals)) } };
 }

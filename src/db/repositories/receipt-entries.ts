@@ -15,10 +15,8 @@ import type { ReadContext, WriteContext } from '../context';
 import type { Database } from '../database';
 import { isAfterCursor, PAGE_SIZE, type PageCursor, type ResultPage, toResultPage } from '../paging';
 import { receipts, transactions } from '../schema';
-import { getDefaultCategory } from './categories';
 import { type Entry, listEntries } from './entries';
 import { getChangeableReceipt, linkReceipt } from './receipts';
-import { getShop } from './shop';
 import { createTransaction } from './transactions';
 
 export const MISSING_RECEIPT_DAY_COUNT = 30;
@@ -106,12 +104,9 @@ export function createEntryFromReceipt(context: WriteContext, id: string, fields
     throw new Error(
       `receipt ${id} cannot create an entry: status is "${receipt.status}" (${receipt.reasons})`,
     );
-  const { saleCategories } = getShop(context.database).settings;
   const entry = createTransaction(context, {
     amount: receipt.extractedAmount,
     method: receipt.kind === 'screenshot' ? 'bank' : 'cash',
-    category:
-      fields.kind === 'sale' ? getDefaultCategory(context, ['sale', 'credit_sale'], saleCategories) : '',
     reference: receipt.extractedReference?.slice(0, MAX_LENGTH.reference),
     occurredAt: getEntryTime(context, receipt),
     ...fields,

@@ -4,6 +4,7 @@ import { assertValidAmount } from '@/domain/money';
 import { type Actor, assertOwner, getVisibleSince, isOwner } from '@/domain/permissions';
 import { FIELD_NAMES, type FieldName, getField, isConfident } from '@/domain/receipts/fields';
 import type { Receipt } from '@/domain/records';
+import { assertNotBlank } from '@/domain/validation';
 
 import type { WriteContext } from '../context';
 import { getRecord } from '../record-store';
@@ -135,7 +136,7 @@ export function linkReceipt(context: WriteContext, id: string, transactionId: st
 }
 
 export function rejectReceipt(context: WriteContext, id: string, reason: string): Receipt {
-  if (reason.trim() === '') throw new Error('reason must not be blank');
+  assertNotBlank('reason', reason);
   const receipt = saveReceipt(context, { ...getChangeableReceipt(context, id), rejectionReason: reason });
   addAuditEntry(context, 'receipt.rejected', id, { reason });
   return receipt;

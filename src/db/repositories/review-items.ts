@@ -5,8 +5,14 @@ import { assertOwner } from '@/domain/permissions';
 import type { ReviewItem } from '@/domain/records';
 
 import type { ReadContext, WriteContext } from '../context';
+import { definePreparedQuery } from '../prepared-query';
 import { saveRecord } from '../save-record';
 import { reviewItems } from '../schema';
+
+const getUnresolvedItemsQuery = definePreparedQuery((database) => {
+  const { resolvedAt, createdAt, id } = reviewItems;
+  return database.select().from(reviewItems).where(isNull(resolvedAt)).orderBy(desc(createdAt), desc(id));
+});
 
 export function createReviewItem(
   context: WriteContext,
@@ -25,10 +31,7 @@ export function createReviewItem(
 /** Returns one item for each decision that waits for the owner, newest first. */
 export function listUnresolvedReviewItems({ database, actor }: ReadContext): ReviewGroup[] {
   assertOwner(actor);
-  const { resolvedAt, createdAt, id } = reviewItems;
-  return groupReviewItems(
-    database.select().from(reviewItems).where(isNull(resolvedAt)).orderBy(desc(createdAt), desc(id)).all(),
-  );
+  return groupReviewItems(getUnresolvedItemsQuery(database).all());
 }
 
 export function countUnresolvedReviewItems(context: ReadContext): number {

@@ -9,6 +9,7 @@ import { DEVICE_LINK, NOW } from '@dev/testing/test-shop';
 
 import { listRecords } from '../record-store';
 import { getCustomerBalance } from './balances';
+import { findCustomerAccount } from './customer-accounts';
 import { createSale, getNextBillNumber } from './sales';
 import { getTodayFigures } from './totals';
 
@@ -92,6 +93,19 @@ test('a used advance is revenue and moves no cash', () => {
 
   expect(device.staff.read(getTodayFigures)).toMatchObject({ revenue: 500_00, cashOnHand: 1_300_00 });
   expect(getCustomerBalance(device.database, customer.id)).toBe(0);
+});
+
+test('a cash sale is the last activity of its customer and of no other', () => {
+  const [buyer, otherCustomer] = [buildCustomer({ createdAt: 1 }), buildCustomer({ createdAt: 1 })];
+  device.seed('customer', [buyer, otherCustomer]);
+  saveSale({ customerId: customer.id });
+
+  saveSale({ customerId: buyer.id, date: '2027-01-05' }, device.owner);
+
+  expect(device.owner.read(findCustomerAccount, buyer.id)?.lastActivityAt).toBe(
+    toTimestamp('2027-01-05', '14:00'),
+  );
+  expect(device.owner.read(findCustomerAccount, otherCustomer.id)?.lastActivityAt).toBe(1);
 });
 
 test('part payments above the total are refused', () => {

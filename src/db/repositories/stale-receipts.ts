@@ -8,6 +8,7 @@ import type { Receipt, Settings, Transaction } from '@/domain/records';
 
 import { isAmong } from '../bulk';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { receiptKeys, receipts, staleReceipts } from '../schema';
 
 interface ChangedRecords {
@@ -15,6 +16,10 @@ interface ChangedRecords {
   receipt: Receipt[];
   settings: Settings[];
 }
+
+const getLatestMarkQuery = definePreparedQuery((database) =>
+  database.select().from(staleReceipts).orderBy(desc(staleReceipts.createdAt)).limit(1),
+);
 
 /** Selects the receipts that have the image or a reference of one of `sources`. */
 export function sharesImageOrReference(database: Database, sources: Receipt[]): SQL | undefined {
@@ -73,8 +78,7 @@ export function markStaleReceipts(
 
 /** Returns the latest scan first: of two receipts that wait for a new sale, it is the nearer in time. */
 export function findStaleReceiptId(database: Database): string | null {
-  const row = database.select().from(staleReceipts).orderBy(desc(staleReceipts.createdAt)).limit(1).get();
-  return row?.receiptId ?? null;
+  return getLatestMarkQuery(database).get()?.receiptId ?? null;
 }
 
 export function unmarkStaleReceipt(database: Database, receiptId: string): void {

@@ -1,12 +1,12 @@
-import { between, type SQL } from 'drizzle-orm';
-
 import { type DateRange, toLocalDate } from '@/domain/dates';
 import { type KindTotals, sumKindTotals } from '@/domain/kind-totals';
 import { getVisibleSince } from '@/domain/permissions';
 import { PAYMENT_METHODS, type PaymentMethod, type TransactionKind } from '@/domain/records';
 
 import { sumOrZero } from '../aggregates';
+import { isInPlaceholderRange } from '../conditions';
 import type { ReadContext } from '../context';
+import { definePreparedQuery } from '../prepared-query';
 import { dailyTotals } from '../schema';
 import { getCashOnHand, getCreditOutstanding } from './balances';
 
@@ -28,20 +28,20 @@ export interface TodayFigures {
   creditOutstanding: number;
 }
 
-/** The role filter for `dailyTotals`. */
-export function isVisibleTotalIn({ actor, now }: ReadContext, { startDate, endDate }: DateRange): SQL {
-  const firstVisibleDate = toLocalDate(getVisibleSince(actor, now));
-  return between(dailyTotals.date, startDate > firstVisibleDate ? startDate : firstVisibleDate, endDate);
-}
-
-export function sumByKindAndMethod(context: ReadContext, range: DateRange): MethodTotal[] {
-  const { kind, method, amount, entryCount } = dailyTotals;
-  return context.database
+const getMethodTotalsQuery = definePreparedQuery((database) => {
+  const { date, kind, method, amount, entryCount } = dailyTotals;
+  return database
     .select({ kind, method, amount: sumOrZero(amount), entryCount: sumOrZero(entryCount) })
     .from(dailyTotals)
-    .where(isVisibleTotalIn(context, range))
-    .groupBy(kind, method)
-    .all();
+    .where(isInPlaceholderRange(date))
+    .groupBy(kind, method);
+});
+
+/** Leaves out the dates of `range` that the actor may not see. */
+export function sumByKindAndMethod({ database, actor, now }: ReadContext, range: DateRange): MethodTotal[] {
+  const firstVisibleDate = toLocalDate(getVisibleSince(actor, now));
+  const startDate = range.startDate > firstVisibleDate ? range.startDate : firstVisibleDate;
+  return getMethodTotalsQuery(database).all({ ...range, startDate });
 }
 
 function sumToday(context: ReadContext): MethodTotal[] {

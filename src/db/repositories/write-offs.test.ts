@@ -1,8 +1,10 @@
+import { OverpaymentError } from '@/domain/entry-correction';
 import { PermissionError } from '@/domain/permissions';
 import { createTestDevice, type TestDevice } from '@dev/testing/test-device';
 import { seedLedger } from '@dev/testing/test-ledger';
 
 import { listRecords } from '../record-store';
+import { editEntry } from './entry-corrections';
 import { getTodayFigures } from './totals';
 import { writeOffBalance } from './write-offs';
 
@@ -46,4 +48,12 @@ test('a blank reason is rejected', () => {
 
 test('an amount above the balance is rejected', () => {
   expect(() => device.owner.write(writeOffBalance, { ...writeOff, amount: 900_01 })).toThrow(RangeError);
+});
+
+test('an edit cannot raise a write-off above the balance', () => {
+  const { id } = device.owner.write(writeOffBalance, writeOff);
+
+  expect(() => device.owner.write(editEntry, { id, amountsByPartId: { [id]: 900_01 } })).toThrow(
+    OverpaymentError,
+  );
 });

@@ -83,13 +83,13 @@ test.each([
   ).toBe(expectedReason);
 });
 
-test('clearing excuses a reused reference', () => {
+test('a cleared receipt with a reused reference is not a duplicate', () => {
   expect(
     findDuplicate(buildExtractedReceipt({}, { duplicateClearedBy: OWNER.id }), [buildEarlierReceipt()]),
   ).toBeNull();
 });
 
-test('clearing does not excuse the same image', () => {
+test('a cleared receipt with the same image stays a duplicate', () => {
   const original = buildEarlierReceipt();
   const receipt = buildExtractedReceipt({}, { duplicateClearedBy: OWNER.id, imageHash: original.imageHash });
 

@@ -201,7 +201,7 @@ describe('payee', () => {
     );
   });
 
-  test('a matching name does not excuse wrong digits', () => {
+  test('a matching name does not override wrong digits', () => {
     const receipt = buildExtractedReceipt({ payeeAccountEnding: '9035', payeeName: 'Karma Dorji' });
 
     expect(runEvaluation(receipt, [sale], { payeeNames: ['Karma Dorji'] }).reasons).toEqual([
