@@ -1,6 +1,6 @@
 import { isIncomingBankPayment } from '@/domain/bank-payments';
 import { assertOwner } from '@/domain/permissions';
-import type { BankConfirmation } from '@/domain/records';
+import type { BankConfirmation, Transaction } from '@/domain/records';
 
 import type { ReadContext, WriteContext } from '../context';
 import { findRecord } from '../record-store';
@@ -39,4 +39,15 @@ export function setManualConfirmation(
     confirmedBy: context.actor.id,
   });
   addAuditEntry(context, confirmed ? 'bank.confirmed' : 'bank.unconfirmed', transactionId);
+}
+
+/** A confirmation applies to one amount and method, so an edit of either removes it. */
+export function invalidateConfirmation(
+  context: WriteContext,
+  previous: Transaction,
+  edited: Transaction,
+): void {
+  const isOtherPayment = edited.amount !== previous.amount || edited.method !== previous.method;
+  if (isOtherPayment && findRecord(context.database, 'bankConfirmation', edited.id)?.confirmed)
+    setManualConfirmation(context, edited.id, false);
 }

@@ -21,7 +21,7 @@ export interface Entry extends Transaction {
   syncState: SyncState;
 }
 
-function isVisibleTransaction({ actor, now }: ReadContext): SQL | undefined {
+export function isVisibleTransaction({ actor, now }: ReadContext): SQL | undefined {
   const visibleSince = getVisibleSince(actor, now);
   // A redundant lower bound could displace a selective one in SQLite's choice of index range.
   return visibleSince === 0 ? undefined : gte(transactions.occurredAt, visibleSince);

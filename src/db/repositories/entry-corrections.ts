@@ -7,10 +7,9 @@ import { assertOwner, PermissionError } from '@/domain/permissions';
 import type { ReviewItem, Transaction } from '@/domain/records';
 
 import type { WriteContext } from '../context';
-import { findRecord, getRecord } from '../record-store';
+import { getRecord } from '../record-store';
 import { transactions } from '../schema';
 import { getCustomerBalance } from './balances';
-import { setManualConfirmation } from './bank-confirmations';
 import { findEntry } from './entries';
 import { findLinkedPayable, isCreditExpense } from './expense-payable';
 import { findPayable } from './payable-lists';
@@ -84,11 +83,6 @@ function editPart(context: WriteContext, part: Transaction, changes: Transaction
   // The excess would be an advance that nobody paid, or spent money that no expense counts.
   const remainingDebt = getRemainingDebt(context, part, editedPart);
   if (remainingDebt < 0) throw new OverpaymentError(-remainingDebt);
-
-  const isOtherPayment = editedPart.amount !== part.amount || editedPart.method !== part.method;
-  if (isOtherPayment && findRecord(context.database, 'bankConfirmation', part.id)?.confirmed) {
-    setManualConfirmation(context, part.id, false);
-  }
   return editedPart;
 }
 

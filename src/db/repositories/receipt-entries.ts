@@ -15,7 +15,7 @@ import type { ReadContext, WriteContext } from '../context';
 import type { Database } from '../database';
 import { isAfterCursor, PAGE_SIZE, type PageCursor, type ResultPage, toResultPage } from '../paging';
 import { receipts, transactions } from '../schema';
-import { type Entry, listEntries } from './entries';
+import { type Entry, isVisibleTransaction, listEntries } from './entries';
 import { getChangeableReceipt, linkReceipt } from './receipts';
 import { createTransaction } from './transactions';
 
@@ -76,6 +76,7 @@ export function listLinkableEntries(context: ReadContext, receipt: Receipt): Ent
       and(
         or(isNear(estimatePaymentTime(receipt)), isNear(receipt.createdAt)),
         lacksVerifiedReceipt(context.database),
+        isVisibleTransaction(context),
       ),
     )
     .all()

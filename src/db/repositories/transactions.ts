@@ -14,6 +14,7 @@ import { getRecord } from '../record-store';
 import { saveRecord } from '../save-record';
 import { addAuditEntry } from './audit-entries';
 import { getCustomerBalance } from './balances';
+import { invalidateConfirmation } from './bank-confirmations';
 import { getCategoryForKind } from './categories';
 import { isCreditExpense, listSupplierPayments, updateExpensePayable } from './expense-payable';
 
@@ -144,6 +145,7 @@ export function editTransaction(context: WriteContext, id: string, changes: Tran
   const transaction = saveTransaction(context, draft, previous);
   updateExpensePayable(context, transaction);
   addAuditEntry(context, 'transaction.edited', id, { before, after });
+  invalidateConfirmation(context, previous, transaction);
   return transaction;
 }
 
