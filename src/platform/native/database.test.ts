@@ -26,8 +26,25 @@ test('the first statement sets the stored key', async () => {
   expect(mockDatabase.execSync.mock.calls[0][0]).toMatch(/^PRAGMA key = "x'0123'";/);
 });
 
+test('a database with a stored key is kept', async () => {
+  await openEncryptedDatabase();
+
+  expect(deleteDatabaseSync).not.toHaveBeenCalled();
+});
+
+test('a database that a backup restored without its key is deleted', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
+
+  await openEncryptedDatabase();
+
+  expect(deleteDatabaseSync).toHaveBeenCalledWith('tsideb.db');
+});
+
 test('the first start stores a 256-bit key that stays out of backups', async () => {
   jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
+  jest.mocked(deleteDatabaseSync).mockImplementationOnce(() => {
+    throw new Error('database not found');
+  });
 
   await openEncryptedDatabase();
 
@@ -36,13 +53,14 @@ test('the first start stores a 256-bit key that stays out of backups', async () 
   });
 });
 
-test('a secure store failure neither replaces the key nor opens the database', async () => {
+test('a secure store failure leaves the key and the database unchanged', async () => {
   jest.mocked(SecureStore.getItemAsync).mockRejectedValue(new Error('keychain unavailable'));
 
   await expect(openEncryptedDatabase()).rejects.toThrow('keychain unavailable');
 
   expect(SecureStore.setItemAsync).not.toHaveBeenCalled();
   expect(openDatabaseSync).not.toHaveBeenCalled();
+  expect(deleteDatabaseSync).not.toHaveBeenCalled();
 });
 
 test('a failed statement is finalized', async () => {

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { getRandomBytesAsync } from 'expo-crypto';
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
@@ -15,6 +16,15 @@ async function createKey(): Promise<string> {
   return key;
 }
 
+/** An iPhone that is restored from another one's backup has the file without its key, and could never open it. */
+async function loadKey(): Promise<string> {
+  const storedKey = await secretStore.getItem(KEY_SECRET_NAME);
+  if (storedKey !== null) return storedKey;
+  // Throws on a first start, when there is no file.
+  attempt(() => deleteDatabaseSync(DATABASE_NAME));
+  return createKey();
+}
+
 function openWithKey(key: string): SQLiteDatabase {
   const database = openDatabaseSync(DATABASE_NAME);
   // The x'…' form passes a raw key, which spares SQLCipher's slow key derivation at each start.
@@ -23,7 +33,7 @@ function openWithKey(key: string): SQLiteDatabase {
 }
 
 export async function openEncryptedDatabase(): Promise<SqlConnection> {
-  let database = openWithKey((await secretStore.getItem(KEY_SECRET_NAME)) ?? (await createKey()));
+  let database = openWithKey(await loadKey());
   return {
     queryObjects: (sql, parameters) => database.getAllSync(sql, parameters),
 
