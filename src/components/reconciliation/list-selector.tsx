@@ -9,7 +9,7 @@ import { type IconName, RADIUS, SPACING, type Tone } from '@/constants/theme';
 import type { Reconciliation } from '@/domain/reconciliation/result';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
-/** The list that needs the owner most comes first. */
+/** In order of priority. */
 export const LIST_NAMES = ['missing', 'unrecorded', 'confirmed'] as const;
 export type ListName = (typeof LIST_NAMES)[number];
 

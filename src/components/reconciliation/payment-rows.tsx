@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,7 @@ interface PaymentRowProps {
 export function PaymentRow({
   payment,
   badge,
-  detail = [formatTime(payment.occurredAt), payment.references[0]].filter(Boolean).join(' · '),
+  detail = compact([formatTime(payment.occurredAt), payment.references[0]]).join(' · '),
   onPress = () => router.push(`/transactions/${payment.id}`),
 }: PaymentRowProps): ReactNode {
   const { t } = useTranslation(['reconciliation', 'common']);

@@ -1,4 +1,5 @@
 import { orderBy, sumBy, uniq } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,6 +51,7 @@ interface ResultPageProps {
 export function ResultPage({ statement, onChangeColumns, onBack }: ResultPageProps): ReactNode {
   const { t } = useTranslation('reconciliation');
   const { today } = useShop();
+  const isFocused = useIsFocused();
   const { importId, period, unreadableRows } = statement;
   const query = useLocalQuery(['reconciliation', importId], (context) =>
     getReconciliation(context, statement),
@@ -107,7 +109,8 @@ export function ResultPage({ statement, onChangeColumns, onBack }: ResultPagePro
       title={t('title')}
       caption={uniq([formatDate(period.startDate), formatDate(period.endDate)]).join(' – ')}
       actions={[{ icon: 'options-outline', label: t('columns.title'), onPress: onChangeColumns }]}
-      onBack={onBack}
+      // Android's back button must close an entry that is open above this page, not discard the statement.
+      onBack={isFocused ? onBack : undefined}
       isScrollable={false}
     >
       <PagedList
