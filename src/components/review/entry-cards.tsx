@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerPickerSheet } from '@/components/customers/customer-picker-sheet';
 import { EntryRow } from '@/components/transactions/entry-row';
-import { ItemRow } from '@/components/ui/item-row';
 import { type Entry, findEntry } from '@/db/repositories/entries';
 import {
   applyRepeatedTillSale,
@@ -20,7 +19,7 @@ import { parseCreditLimitDetails, parseRepeatedTillSale } from '@/domain/review-
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useMemberName, useShop } from '@/hooks/use-shop';
 
-import { type ItemCardProps, ReviewCard } from './review-card';
+import { type ItemCardProps, MissingTargetRow, ReviewCard } from './review-card';
 import { useDecision } from './use-decision';
 
 function useTargetEntry({ targetId }: ReviewItem): Entry | null | undefined {
@@ -28,8 +27,7 @@ function useTargetEntry({ targetId }: ReviewItem): Entry | null | undefined {
 }
 
 function TargetEntryRow({ entry }: { entry: Entry | null | undefined }): ReactNode {
-  const { t } = useTranslation('review');
-  if (entry === null) return <ItemRow icon="help" tone="neutral" title={t('missingTarget')} />;
+  if (entry === null) return <MissingTargetRow />;
   return entry && <EntryRow entry={entry} showsDate />;
 }
 

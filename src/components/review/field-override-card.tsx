@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { formatFieldValue } from '@/components/receipts/format-field';
 import { ReceiptRecordRow } from '@/components/receipts/receipt-row';
-import { ItemRow } from '@/components/ui/item-row';
 import { resolveReviewItem, restoreExtractedValue } from '@/db/repositories/review-decisions';
 import { parseFieldOverride } from '@/domain/review-details';
 import { useReceipt } from '@/hooks/use-receipt';
 import { useMemberName } from '@/hooks/use-shop';
 
-import { type ItemCardProps, ReviewCard } from './review-card';
+import { type ItemCardProps, MissingTargetRow, ReviewCard } from './review-card';
 import { useDecision } from './use-decision';
 
 export function FieldOverrideCard({ item }: ItemCardProps): ReactNode {
@@ -35,7 +34,7 @@ export function FieldOverrideCard({ item }: ItemCardProps): ReactNode {
   return (
     <ReviewCard item={item} message={message} buttons={buttons}>
       {receipt && <ReceiptRecordRow receipt={receipt} />}
-      {receipt === null && <ItemRow icon="help" tone="neutral" title={t('missingTarget')} />}
+      {receipt === null && <MissingTargetRow />}
     </ReviewCard>
   );
 }

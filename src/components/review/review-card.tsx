@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { formatDayTime } from '@/components/settings/format-day-time';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { ItemRow } from '@/components/ui/item-row';
 import { Column, Divider, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { type IconName, SPACING } from '@/constants/theme';
@@ -21,6 +23,16 @@ const ICONS: Record<ReviewGroup['kind'], IconName> = {
   revoked_device_record: 'phone-portrait',
 };
 
+const MIN_TAP_INTERVAL_MS = 400;
+
+/** Shared by all cards: a decided card leaves the list, so the second tap of a double tap would decide the next. */
+const runFirstTap = debounce((onPress: () => void) => onPress(), MIN_TAP_INTERVAL_MS, { edges: ['leading'] });
+
+export function MissingTargetRow(): ReactNode {
+  const { t } = useTranslation('review');
+  return <ItemRow icon="help" tone="neutral" title={t('missingTarget')} />;
+}
+
 export interface ItemCardProps {
   item: ReviewGroup;
 }
@@ -28,7 +40,7 @@ export interface ItemCardProps {
 interface ReviewCardProps extends ItemCardProps {
   message: string;
   /** The main one comes last. */
-  buttons: ButtonProps[];
+  buttons: Pick<ButtonProps, 'label' | 'onPress'>[];
   /** The record that the item is about. */
   children: ReactNode;
 }
@@ -54,14 +66,13 @@ export function ReviewCard({ item, message, buttons, children }: ReviewCardProps
       <Divider />
       {children}
       <Row gap="sm" align="stretch" style={[styles.section, styles.buttons]}>
-        {buttons.map((button, index) => (
-          <Button
-            key={button.label}
-            grow
-            variant={index === buttons.length - 1 ? 'secondary' : 'outline'}
-            {...button}
-          />
-        ))}
+        {buttons.map(({ label, onPress }, index) =>
+          index === buttons.length - 1 ? (
+            <Button key={label} grow variant="secondary" label={label} onPress={() => runFirstTap(onPress)} />
+          ) : (
+            <Button key={label} grow variant="outline" label={label} onPress={onPress} />
+          ),
+        )}
       </Row>
     </Card>
   );
