@@ -69,7 +69,7 @@ export class ReceiptsPage {
     await expect(this.status.getByRole('heading')).toHaveText(heading);
   }
 
-  /** Alters the server's next extraction, for a reading that no sample image gives reliably. */
+  /** Alters the server's next extraction, for a result that no sample image gives reliably. */
   async alterNextExtraction(
     alterFields: (fields: Extraction['fields']) => Partial<Extraction['fields']>,
   ): Promise<void> {
@@ -94,6 +94,7 @@ export class ReceiptsPage {
   async denyCameraPermission(): Promise<void> {
     await this.app.page.evaluate(() => {
       Object.assign(navigator.permissions, { query: async () => ({ state: 'denied' }) });
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Permission denied'));
     });
   }
 }

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
-import { useIsFocused } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -14,25 +13,23 @@ import { Column, ContentColumn, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
-import { mapPreviewBox, type Size } from '@/domain/receipts/images';
+import type { Size } from '@/domain/receipts/images';
 import { playHaptic } from '@/feedback/haptics';
 import { showErrorToast } from '@/feedback/toast';
-import { useSessionState } from '@/hooks/use-runtime';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { FrameOverlay } from './frame-overlay';
+import { getInitialCropBox, GUIDE_BOX } from './guide-box';
 
-const GUIDE_BOX: BoundingBox = { x: 0.08, y: 0.13, width: 0.84, height: 0.6 };
 const PHOTO_QUALITY = 0.9;
 
 export interface CapturedPhoto {
   uri: string;
-  /** The part of the photo that was inside the frame guide. */
   cropBox: BoundingBox;
 }
 
 interface CameraCaptureProps {
-  hasPermission: boolean;
+  isActive: boolean;
   isPicking: boolean;
   onCapture: (photo: CapturedPhoto) => void;
   onOpenLibrary: () => void;
@@ -40,7 +37,7 @@ interface CameraCaptureProps {
 }
 
 export function CameraCapture({
-  hasPermission,
+  isActive,
   isPicking,
   onCapture,
   onOpenLibrary,
@@ -50,8 +47,6 @@ export function CameraCapture({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isLocked = useSessionState((state) => state.isLocked);
-  const isActive = useIsFocused() && !isLocked && hasPermission;
   const camera = useRef<CameraView>(null);
   const [previewSize, setPreviewSize] = useState<Size>({ width: 1, height: 1 });
   const [isReady, setIsReady] = useState(false);
@@ -61,7 +56,7 @@ export function CameraCapture({
     mutationFn: async () => {
       playHaptic('key');
       const photo = await camera.current?.takePictureAsync({ quality: PHOTO_QUALITY, shutterSound: false });
-      if (photo) onCapture({ uri: photo.uri, cropBox: mapPreviewBox(GUIDE_BOX, previewSize, photo) });
+      if (photo) onCapture({ uri: photo.uri, cropBox: getInitialCropBox(previewSize, photo) });
     },
     onError: () => showErrorToast(t('scan.captureFailed')),
   });

@@ -124,7 +124,8 @@ export function CropEditor({ uri, initialBox, cancelLabel, onCancel, onStored }:
 }
 
 const styles = StyleSheet.create({
-  area: { marginHorizontal: SPACING.sm },
+  // Keeps the handles away from the screen's edges, where a drag is the system's back gesture.
+  area: { marginHorizontal: SPACING.xl },
   // The margin keeps each handle inside its parent, where it can be touched, and centres it on its corner.
   image: { margin: TOUCH_TARGET / 2 },
   handle: { position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET },

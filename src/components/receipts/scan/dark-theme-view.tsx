@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 
@@ -7,14 +6,16 @@ import { createTheme } from '@/constants/theme';
 import { useShop } from '@/hooks/use-shop';
 import { ThemeContext } from '@/hooks/use-theme';
 
+import { useIsScreenVisible } from './use-is-screen-visible';
+
 /** The camera and the crop editor are dark in both colour schemes. */
 export function DarkThemeView({ children }: { children: ReactNode }): ReactNode {
   const { accent } = useShop().profile;
   const theme = useMemo(() => createTheme('dark', accent), [accent]);
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return (
     <ThemeContext value={theme}>
-      {isFocused && <StatusBar style="light" />}
+      {isVisible && <StatusBar style="light" />}
       <Column grow style={{ backgroundColor: theme.colors.page }}>
         {children}
       </Column>

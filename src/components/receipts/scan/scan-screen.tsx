@@ -10,20 +10,24 @@ import { CameraCapture, type CapturedPhoto } from './camera-capture';
 import { CameraUnavailable } from './camera-unavailable';
 import { CropEditor } from './crop-editor';
 import { DarkThemeView } from './dark-theme-view';
+import { useIsScreenVisible } from './use-is-screen-visible';
 import { useLibraryPick } from './use-library-pick';
 import { type ScanTarget, useSaveImages } from './use-save-images';
 
 const MAX_PICK_COUNT = 20;
 
-/** Asks on first use, and checks again when the user returns from the system's settings. */
+/**
+ * Requests a missing permission once, and checks it again when the user returns from the system's settings.
+ * It ignores `canAskAgain`, which Android also clears for a dismissed dialog and restores only on a request.
+ */
 function useCameraAccess(): ReturnType<typeof useCameraPermissions> {
   const { connectivity } = useServices();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions();
-  const isUndetermined = permission?.status === 'undetermined';
+  const isMissing = permission?.granted === false;
 
   useEffect(() => {
-    if (isUndetermined) void requestPermission();
-  }, [isUndetermined, requestPermission]);
+    if (isMissing) void requestPermission();
+  }, [isMissing, requestPermission]);
   useEffect(() => connectivity.subscribeToForeground(refreshPermission), [connectivity, refreshPermission]);
   return [permission, requestPermission, refreshPermission];
 }
@@ -32,6 +36,7 @@ export function ScanScreen(): ReactNode {
   const { t } = useTranslation('receipts');
   const target = useLocalSearchParams<ScanTarget>();
   const [permission, requestPermission] = useCameraAccess();
+  const isCameraActive = useIsScreenVisible() && permission?.granted === true;
   const [photo, setPhoto] = useState<CapturedPhoto | null>(null);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const saveImages = useSaveImages(target);
@@ -54,7 +59,9 @@ export function ScanScreen(): ReactNode {
     <DarkThemeView>
       {photo === null ? (
         <CameraCapture
-          hasPermission={permission?.granted ?? false}
+          // The key disables the shutter until a restarted camera is ready; on Android an earlier capture never settles.
+          key={String(isCameraActive)}
+          isActive={isCameraActive}
           onCapture={setPhoto}
           onUnavailable={() => setHasCameraFailed(true)}
           {...libraryProps}

@@ -9,7 +9,7 @@ import { i18n } from '@/locales';
 
 import { storePickedImage } from './store-image';
 
-/** Opens the photo library and passes on the usable images. A bad file is reported and costs no other one. */
+/** Opens the photo library and passes the valid images to `onStored`. An invalid file is reported and skipped. */
 export function useLibraryPick(
   selectionLimit: number,
   onStored: (images: StoredImage[]) => void,
