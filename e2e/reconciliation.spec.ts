@@ -51,7 +51,7 @@ test.describe('bank check', { tag: '@reconciliation' }, () => {
     await app.pressButton('Back');
     await bankCheck.chooseStatement(lines);
     await app.getRow('From Karma').click();
-    await app.pressButton('Record as a repayment');
+    await app.pressButton('Record as repayment');
     await app.getRow('Karma Wangmo').click();
 
     await expect(app.getText('Nothing to record')).toBeVisible();

@@ -42,7 +42,7 @@ test('the archive holds every table and the stored images, without a connection'
     'Payables.csv',
     'Receipts.csv',
     'Cash-in-and-out.csv',
-    'Audit-log.csv',
+    'Activity-log.csv',
     imagePath,
   ]);
   expect(parseCsv(entries['Transactions.csv'])).toMatchObject([{ 'Amount (Nu)': '500' }]);

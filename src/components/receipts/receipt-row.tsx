@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -17,11 +18,12 @@ import { createStyles } from '@/hooks/use-theme';
 import { getStatusAppearance } from './status-appearance';
 
 const SHOWN_REFERENCE_LENGTH = 5;
+const NON_BREAKING_ELLIPSIS = '…\u2060';
 
-/** References of one day start alike, so the end is the part that tells them apart. */
+/** References of one day share a prefix, so only the suffix distinguishes them. */
 function shortenReference(reference: string): string {
   return reference.length > SHOWN_REFERENCE_LENGTH
-    ? `…${reference.slice(-SHOWN_REFERENCE_LENGTH)}`
+    ? NON_BREAKING_ELLIPSIS + reference.slice(-SHOWN_REFERENCE_LENGTH)
     : reference;
 }
 
@@ -50,9 +52,10 @@ export function ReceiptRecordRow({ receipt }: { receipt: Receipt }): ReactNode {
       title={
         receipt.extractedSender ?? t(`kinds.${receipt.extractedAmount === null ? 'unknown' : receipt.kind}`)
       }
-      caption={[formatTime(receipt.createdAt), shortenReference(receipt.extractedReference ?? '')]
-        .filter(Boolean)
-        .join(' · ')}
+      caption={compact([
+        formatTime(receipt.createdAt),
+        shortenReference(receipt.extractedReference ?? ''),
+      ]).join(' · ')}
       onPress={() => router.push(`/receipts/${receipt.id}`)}
       trailing={
         <>

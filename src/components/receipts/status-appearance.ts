@@ -2,7 +2,7 @@ import type { IconName, Tone } from '@/constants/theme';
 import { hasContradiction, isAwaitingEntry } from '@/domain/receipts/reasons';
 import type { Receipt } from '@/domain/records';
 
-/** A mismatch that contradicts nothing has a calmer appearance than one that does. */
+/** A mismatch without a contradiction appears as `awaitingEntry` or `unconfirmed`. */
 type AppearanceName = Receipt['status'] | 'awaitingEntry' | 'unconfirmed';
 
 const APPEARANCES: Record<AppearanceName, { icon: IconName; tone: Tone }> = {

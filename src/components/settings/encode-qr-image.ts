@@ -14,7 +14,7 @@ const ENCODINGS = [
 
 /** Returns `image` as a data URI that fits the settings record, or null if it is unreadable or cannot fit. */
 export async function encodeQrImage({ uri, width, height }: PickedImage): Promise<string | null> {
-  if (width === 0) return null;
+  if (width <= 0) return null;
   for (const { shortEdge, format, compress } of ENCODINGS) {
     const scale = Math.min(1, shortEdge / Math.min(width, height));
     const resizedImage = await ImageManipulator.manipulate(uri)

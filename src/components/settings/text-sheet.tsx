@@ -36,13 +36,13 @@ export function TextSheet({
   ...fieldProps
 }: TextSheetProps): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(object({ text: rule })),
     defaultValues: { text: initialText },
   });
   const submitForm = handleSubmit(({ text }) => (text === initialText ? onClose() : onSave(text)));
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasUnsavedInput={formState.isDirty} onClose={onClose}>
       <FormTextField control={control} name="text" onSubmitEditing={() => submitForm()} {...fieldProps} />
       <Row gap="sm">
         {onRemove && (

@@ -36,7 +36,13 @@ function CorrectionNote({
   );
 }
 
-function FieldRow({ field, onPress }: { field: ReceiptField; onPress: () => void }): ReactNode {
+interface FieldRowProps {
+  field: ReceiptField;
+  emptyText: string;
+  onPress: () => void;
+}
+
+function FieldRow({ field, emptyText, onPress }: FieldRowProps): ReactNode {
   const { t } = useTranslation('receipts');
   const styles = useStyles();
   const { name, value, extracted, correction, isUncertain } = field;
@@ -52,7 +58,7 @@ function FieldRow({ field, onPress }: { field: ReceiptField; onPress: () => void
           {t(`field.names.${name}`)}
         </Text>
         <Text variant={value === null ? 'body' : 'strong'} color={value === null ? 'muted' : 'text'}>
-          {formatFieldValue(name, value)}
+          {value === null ? emptyText : formatFieldValue(name, value)}
         </Text>
         {correction && <CorrectionNote field={field} />}
       </Column>
@@ -70,17 +76,23 @@ function FieldRow({ field, onPress }: { field: ReceiptField; onPress: () => void
 
 interface FieldListProps {
   fields: ReceiptField[];
+  hasExtraction: boolean;
   onEdit: (name: FieldName) => void;
 }
 
-export function FieldList({ fields, onEdit }: FieldListProps): ReactNode {
+export function FieldList({ fields, hasExtraction, onEdit }: FieldListProps): ReactNode {
   const { t } = useTranslation('receipts');
 
   return (
     <Section title={t('sections.fields')}>
       <RowGroup hasTiles={false}>
         {fields.map((field) => (
-          <FieldRow key={field.name} field={field} onPress={() => onEdit(field.name)} />
+          <FieldRow
+            key={field.name}
+            field={field}
+            emptyText={t(hasExtraction ? 'field.empty' : 'field.notExtracted')}
+            onPress={() => onEdit(field.name)}
+          />
         ))}
       </RowGroup>
     </Section>

@@ -69,7 +69,7 @@ export function FieldSheet({ receipt, names, onClose }: FieldSheetProps): ReactN
   );
 
   return (
-    <Sheet title={t('field.sheetTitle')} onClose={onClose}>
+    <Sheet title={t('field.sheetTitle')} hasUnsavedInput={formState.isDirty} onClose={onClose}>
       {extracted?.box && <FieldRegion receipt={receipt} box={extracted.box} />}
       {names.map((name) => (
         <FieldInput key={name} control={control} name={name} />

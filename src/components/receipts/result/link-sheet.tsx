@@ -17,7 +17,7 @@ interface LinkSheetProps {
 export function LinkSheet({ receipt, onSelect, onClose }: LinkSheetProps): ReactNode {
   const { t } = useTranslation('receipts');
   const getContext = useReadContext();
-  // Read once, so that a sale arriving by sync does not move the rows under the user's finger.
+  // Read once, so that a sale arriving by sync does not reorder the rows during a tap.
   const [entries] = useState(() => listLinkableEntries(getContext(), receipt));
   return (
     <Sheet title={t('actions.link')} onClose={onClose} isFlush={entries.length > 0}>

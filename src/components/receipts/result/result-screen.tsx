@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +80,7 @@ function VerificationResult({ details }: { details: ReceiptDetails }): ReactNode
   return (
     <Page
       title={t('kinds.unknown')}
-      caption={[formatDayTime(receipt.createdAt, shop.today), memberName].filter(Boolean).join(' · ')}
+      caption={compact([formatDayTime(receipt.createdAt, shop.today), memberName]).join(' · ')}
       actions={[
         {
           icon: 'ellipsis-horizontal',
@@ -106,7 +107,11 @@ function VerificationResult({ details }: { details: ReceiptDetails }): ReactNode
           <ReceiptImage receipt={receipt} outlinedFields={fields} />
         </Section>
       )}
-      <FieldList fields={fields} onEdit={(name) => setSheet({ kind: 'fields', names: [name] })} />
+      <FieldList
+        fields={fields}
+        hasExtraction={receipt.extraction !== null}
+        onEdit={(name) => setSheet({ kind: 'fields', names: [name] })}
+      />
       {sheet && (
         <ResultSheet
           sheet={sheet}

@@ -36,7 +36,7 @@ export function ResultSheet({
     case 'menu':
       return <ActionSheet title={t('common:actions.more')} actions={menuActions} onClose={onClose} />;
     case 'fields':
-      // A reading that arrives while the sheet is open resets it, so that nobody overrides one unseen.
+      // An extraction that arrives while the sheet is open resets it, so that nobody overrides one unseen.
       return (
         <FieldSheet
           key={String(receipt.extraction === null)}

@@ -35,7 +35,6 @@ function useHapticOnChange(tone: Tone): void {
   }, [tone]);
 }
 
-/** The answer to "was I paid?", readable at arm's length. */
 export function StatusBanner({ details }: { details: ReceiptDetails }): ReactNode {
   const { t } = useTranslation('receipts');
   const shop = useShop();

@@ -8,7 +8,7 @@ import { useShop } from '@/hooks/use-shop';
 
 import { describeReason } from './describe-status';
 
-/** What deserves a second look although it does not change the status. */
+/** The warnings that do not affect the status. */
 export function Warnings({ details }: { details: ReceiptDetails }): ReactNode {
   const { t } = useTranslation('receipts');
   const shop = useShop();
