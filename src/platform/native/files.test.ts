@@ -1,4 +1,6 @@
-import { fileService } from './files';
+import { File, Paths } from 'expo-file-system';
+
+import { clearMediaCaches, fileService } from './files';
 
 const BYTES = new Uint8Array([1, 2, 3]);
 
@@ -42,6 +44,23 @@ test('deleteAllFiles deletes shared documents from the cache', async () => {
   await fileService.deleteAllFiles();
 
   await expect(fileService.readBytes(uri)).rejects.toThrow();
+});
+
+test('clearMediaCaches deletes the copy of a picked statement', () => {
+  const statement = new File(Paths.cache, 'DocumentPicker', 'statement.csv');
+  statement.create({ intermediates: true });
+
+  clearMediaCaches();
+
+  expect(statement.exists).toBe(false);
+});
+
+test('clearMediaCaches keeps receipt images', async () => {
+  await fileService.saveImage('image-id', BYTES);
+
+  clearMediaCaches();
+
+  expect(await fileService.findImage('image-id')).not.toBeNull();
 });
 
 test('an upload part has the shape that FormData takes in React Native', async () => {

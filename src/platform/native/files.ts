@@ -5,6 +5,14 @@ import type { FileService } from '../services';
 
 const imageDirectory = new Directory(Paths.document, 'receipts');
 
+/** The camera, the pickers and the image manipulator write each file to these, and delete none. */
+const MEDIA_CACHE_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+/** Call it at startup, when no photo or bank statement is in use. A failure must not prevent the start. */
+export function clearMediaCaches(): void {
+  for (const name of MEDIA_CACHE_DIRECTORY_NAMES) attempt(() => new Directory(Paths.cache, name).delete());
+}
+
 function getImageFile(imageId: string): File {
   return new File(imageDirectory, `${imageId}.jpg`);
 }

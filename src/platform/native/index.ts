@@ -10,7 +10,7 @@ import { reportError } from './crash-reporting';
 import { cryptoService } from './crypto';
 import { openEncryptedDatabase } from './database';
 import { DatePicker } from './date-picker';
-import { fileService } from './files';
+import { clearMediaCaches, fileService } from './files';
 import { ImageViewer } from './image-viewer';
 import { pickerService } from './pickers';
 import { secretStore } from './secrets';
@@ -26,6 +26,7 @@ function getApiUrl(): string {
 }
 
 export function createNativeServices(): PlatformServices {
+  clearMediaCaches();
   return {
     apiUrl: getApiUrl(),
     deviceDescription: {
