@@ -132,7 +132,7 @@ test('a rejected sale shows its reason and can be discarded or retried', async (
 });
 
 test('the password changes with the current password or with an e-mailed code', async ({ app, shop }) => {
-  const logInWith = (password: string) =>
+  const requestLogin = (password: string) =>
     logIn({ client: shop.client, body: { email: shop.email, password } });
   await settings.openFromMenu('Change password');
   await app.getField('Current password').fill('wrong-password');
@@ -142,7 +142,7 @@ test('the password changes with the current password or with an e-mailed code', 
   await app.getField('Current password').fill(shop.password);
   await app.pressButton('Change password');
   await expect(app.getSection('Account')).toBeVisible();
-  expect((await logInWith('second-password')).status).toBe(200);
+  expect((await requestLogin('second-password')).status).toBe(200);
 
   await settings.pressRow('Change password');
   await app.selectOption('E-mail code');
@@ -151,7 +151,7 @@ test('the password changes with the current password or with an e-mailed code', 
   await app.getField('New password').fill('third-password');
   await app.pressButton('Change password');
   await expect(app.getSection('Account')).toBeVisible();
-  expect((await logInWith('third-password')).status).toBe(200);
+  expect((await requestLogin('third-password')).status).toBe(200);
 });
 
 test('signing out warns of a pending sale, which uploads after the next sign-in', async ({ app, shop }) => {

@@ -1,5 +1,4 @@
 import { orderBy, sumBy, uniq } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import { getReconciliation } from '@/db/repositories/reconciliation';
 import { formatDate, type LocalDate } from '@/domain/dates';
 import { formatAmount } from '@/domain/money';
 import type { Reconciliation, UnrecordedCredit } from '@/domain/reconciliation/result';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
@@ -51,7 +51,7 @@ interface ResultPageProps {
 export function ResultPage({ statement, onChangeColumns, onBack }: ResultPageProps): ReactNode {
   const { t } = useTranslation('reconciliation');
   const { today } = useShop();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const { importId, period, unreadableRows } = statement;
   const query = useLocalQuery(['reconciliation', importId], (context) =>
     getReconciliation(context, statement),
@@ -110,7 +110,7 @@ export function ResultPage({ statement, onChangeColumns, onBack }: ResultPagePro
       caption={uniq([formatDate(period.startDate), formatDate(period.endDate)]).join(' – ')}
       actions={[{ icon: 'options-outline', label: t('columns.title'), onPress: onChangeColumns }]}
       // Android's back button must close an entry that is open above this page, not discard the statement.
-      onBack={isFocused ? onBack : undefined}
+      onBack={isVisible ? onBack : undefined}
       isScrollable={false}
     >
       <PagedList

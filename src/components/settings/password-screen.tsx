@@ -93,7 +93,6 @@ export function PasswordScreen(): ReactNode {
           <ErrorNotice error={passwordChange.error} />
         )}
       </Card>
-      <SectionNote message={t('password.note')} />
       {step === 'enterCode' && (
         <Button
           variant="plain"
@@ -102,6 +101,7 @@ export function PasswordScreen(): ReactNode {
           onPress={codeRequest.mutate}
         />
       )}
+      <SectionNote message={t('password.note')} />
     </Page>
   );
 }

@@ -3,10 +3,9 @@ import { type ReactNode, useMemo } from 'react';
 
 import { Column } from '@/components/ui/layout';
 import { createTheme } from '@/constants/theme';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useShop } from '@/hooks/use-shop';
 import { ThemeContext } from '@/hooks/use-theme';
-
-import { useIsScreenVisible } from './use-is-screen-visible';
 
 /** The camera and the crop editor are dark in both colour schemes. */
 export function DarkThemeView({ children }: { children: ReactNode }): ReactNode {

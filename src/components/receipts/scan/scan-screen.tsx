@@ -4,13 +4,13 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hideToast } from '@/feedback/toast';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useServices } from '@/hooks/use-runtime';
 
 import { CameraCapture, type CapturedPhoto } from './camera-capture';
 import { CameraUnavailable } from './camera-unavailable';
 import { CropEditor } from './crop-editor';
 import { DarkThemeView } from './dark-theme-view';
-import { useIsScreenVisible } from './use-is-screen-visible';
 import { useLibraryPick } from './use-library-pick';
 import { type ScanTarget, useSaveImages } from './use-save-images';
 
