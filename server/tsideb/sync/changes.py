@@ -46,7 +46,7 @@ class ChangeSet:
 
 @contextmanager
 def change_business(business_id: UUID, announce: bool = True) -> Iterator[ChangeSet]:
-    """Commit the block as one transaction, then tell the devices.
+    """Commit the block as one transaction, then notify the devices.
 
     The lock lasts until the commit, so revisions become visible in order and no pull can skip one.
     """

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from tsideb.businesses.models import DeviceRow
-from tsideb.database import db
+from tsideb.database import query_columns
 from tsideb.extensions import socketio
 
 LINKED_DEVICES_QUERY = select(DeviceRow.id).filter_by(business_id=bindparam("business_id"), revoked=False)
@@ -17,7 +17,7 @@ def get_room_name(device_id: UUID) -> str:
 
 
 def list_linked_device_ids(business_id: UUID) -> Sequence[UUID]:
-    return db.session.scalars(LINKED_DEVICES_QUERY, {"business_id": business_id}).all()
+    return query_columns(LINKED_DEVICES_QUERY, {"business_id": business_id}).scalars().all()
 
 
 def announce_revision(device_ids: Sequence[UUID]) -> None:

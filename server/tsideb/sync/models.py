@@ -99,7 +99,7 @@ def build_sparse_index(column_name: str) -> Index:
 
 
 class ProcessedSequence(BusinessScopedRow):
-    """The answer to one pushed record, which a replay receives again."""
+    """The result of one pushed record, which a replay receives again."""
 
     __tablename__ = "processed_sequences"
 

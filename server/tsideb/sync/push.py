@@ -5,9 +5,8 @@ from collections.abc import Sequence
 from pydantic import ValidationError
 
 from tsideb.auth.tokens import DeviceClaims
-from tsideb.businesses.models import DeviceRow
 from tsideb.ledger.review_items import add_review_item
-from tsideb.sync import sequences
+from tsideb.sync import live, sequences
 from tsideb.sync.batch import PushBatch
 from tsideb.sync.changes import ChangeSet, change_business
 from tsideb.sync.schemas import InvalidEnvelope, PushItem, PushOutcome, PushResult, RejectionCode
@@ -17,7 +16,7 @@ def push_records(device: DeviceClaims, items: Sequence[PushItem]) -> list[PushRe
     with change_business(device.business_id) as changes:
         results = sequences.load_results(device, [item.sequence for item in items])
         new_items = [item for item in items if item.sequence not in results]
-        if DeviceRow.get_row(device.business_id, device.device_id).revoked:
+        if device.device_id not in live.list_linked_device_ids(device.business_id):
             outcomes = [_hold_item(changes, device, item) for item in new_items]
         else:
             outcomes = PushBatch(changes, new_items).apply_items()

@@ -2,14 +2,21 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from tsideb.database import db
+from sqlalchemy import Select, bindparam, select
+
+from tsideb.database import db, query_columns
 from tsideb.schemas import Record
 from tsideb.sync.changes import ChangeSet
 from tsideb.sync.entities import ROW_TYPE_BY_ENTITY
 from tsideb.sync.models import AnyRecordRow, Tombstone
+
+TOMBSTONES_QUERY = select(Tombstone.entity, Tombstone.record_id).where(
+    Tombstone.business_id == bindparam("business_id"), Tombstone.record_id.in_(bindparam("ids"))
+)
 
 
 class RecordKey(NamedTuple):
@@ -50,12 +57,19 @@ def _load_rows(business_id: UUID, keys: Iterable[RecordKey]) -> dict[RecordKey, 
         ids_by_entity[key.entity].append(key.id)
     rows = {}
     for entity, ids in ids_by_entity.items():
-        row_type = ROW_TYPE_BY_ENTITY[entity]
-        for row in db.session.scalars(row_type.select_rows(business_id).where(row_type.id.in_(ids))):
+        for row in db.session.scalars(_build_rows_query(entity), {"business_id": business_id, "ids": ids}):
             rows[RecordKey(entity, row.id)] = row
     return rows
 
 
+@cache
+def _build_rows_query(entity: str) -> Select[AnyRecordRow]:
+    row_type = ROW_TYPE_BY_ENTITY[entity]
+    return select(row_type).where(
+        row_type.business_id == bindparam("business_id"), row_type.id.in_(bindparam("ids"))
+    )
+
+
 def _load_expired_keys(business_id: UUID, keys: Iterable[RecordKey]) -> set[RecordKey]:
-    query = Tombstone.select_rows(business_id).where(Tombstone.record_id.in_([key.id for key in keys]))
-    return {RecordKey(tombstone.entity, tombstone.record_id) for tombstone in db.session.scalars(query)}
+    rows = query_columns(TOMBSTONES_QUERY, {"business_id": business_id, "ids": [key.id for key in keys]})
+    return {RecordKey(entity, record_id) for entity, record_id in rows}
