@@ -10,10 +10,10 @@ import { useRuntime } from './use-runtime';
 const RETRY_INTERVAL_MS = 5000;
 
 export function useReceiptImage(receipt: Pick<Receipt, 'id' | 'imageId'>): UseQueryResult<LocalFile | null> {
-  const { services, getClient } = useRuntime();
+  const runtime = useRuntime();
   return useQuery({
     queryKey: ['receiptImage', receipt.imageId],
-    queryFn: () => loadReceiptImage(services.files, getClient('device'), receipt),
+    queryFn: () => loadReceiptImage(runtime, runtime.getClient('device'), receipt),
     staleTime: Infinity,
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS * state.errorUpdateCount,
   });

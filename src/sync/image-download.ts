@@ -1,11 +1,13 @@
 import type { ApiClient } from '@/api/client';
 import { downloadReceiptImage } from '@/api/generated';
 import type { Receipt } from '@/domain/records';
-import type { FileService, LocalFile } from '@/platform/services';
+import type { LocalFile } from '@/platform/services';
+
+import type { DeviceContext } from './context';
 
 /** Returns the receipt's image from this device, after downloading it if another device took it. */
 export async function loadReceiptImage(
-  files: FileService,
+  { services: { files }, stores }: DeviceContext,
   client: ApiClient,
   { id: receiptId, imageId }: Pick<Receipt, 'id' | 'imageId'>,
 ): Promise<LocalFile | null> {
@@ -20,6 +22,8 @@ export async function loadReceiptImage(
     responseType: 'arraybuffer',
   });
   if (!(data instanceof ArrayBuffer)) throw new TypeError(`image ${imageId} must arrive as an ArrayBuffer`);
+  // The device was wiped during the download.
+  if (stores.session.getState().deviceToken === null) return null;
   await files.saveImage(imageId, new Uint8Array(data));
   return files.findImage(imageId);
 }

@@ -31,7 +31,7 @@ export interface ExportControls {
 /** Runs one export at a time, and cancels it when the screen closes. */
 export function useExport(range: DateRange | null): ExportControls {
   const { t } = useTranslation('dataExport');
-  const { session } = useRuntime().stores;
+  const runtime = useRuntime();
   const { apiUrl, files, sharing, reportError } = useServices();
   const getContext = useReadContext();
   const [state, setState] = useState<ExportState | null>(null);
@@ -56,8 +56,8 @@ export function useExport(range: DateRange | null): ExportControls {
       onProgress: (progress) => setState({ target, status: 'running', progress }),
     };
     if (target !== 'archive') return { file: await exportTable(job, target), missingImageCount: 0 };
-    const client = createApiClient(apiUrl, { token: session.getState().deviceToken, signal });
-    return exportArchive(job, (receipt) => loadReceiptImage(files, client, receipt));
+    const client = createApiClient(apiUrl, { token: runtime.stores.session.getState().deviceToken, signal });
+    return exportArchive(job, (receipt) => loadReceiptImage(runtime, client, receipt));
   }
 
   function handleFailure(target: ExportTarget, error: unknown): void {

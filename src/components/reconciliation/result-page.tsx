@@ -13,7 +13,6 @@ import { getReconciliation } from '@/db/repositories/reconciliation';
 import { formatDate, type LocalDate } from '@/domain/dates';
 import { formatAmount } from '@/domain/money';
 import type { Reconciliation, UnrecordedCredit } from '@/domain/reconciliation/result';
-import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useShop } from '@/hooks/use-shop';
 
@@ -51,7 +50,6 @@ interface ResultPageProps {
 export function ResultPage({ statement, onChangeColumns, onBack }: ResultPageProps): ReactNode {
   const { t } = useTranslation('reconciliation');
   const { today } = useShop();
-  const isVisible = useIsScreenVisible();
   const { importId, period, unreadableRows } = statement;
   const query = useLocalQuery(['reconciliation', importId], (context) =>
     getReconciliation(context, statement),
@@ -109,8 +107,7 @@ export function ResultPage({ statement, onChangeColumns, onBack }: ResultPagePro
       title={t('title')}
       caption={uniq([formatDate(period.startDate), formatDate(period.endDate)]).join(' – ')}
       actions={[{ icon: 'options-outline', label: t('columns.title'), onPress: onChangeColumns }]}
-      // Android's back button must close an entry that is open above this page, not discard the statement.
-      onBack={isVisible ? onBack : undefined}
+      onBack={onBack}
       isScrollable={false}
     >
       <PagedList

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatDayTime } from '@/components/settings/format-day-time';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { formatDayTime } from '@/components/ui/date-labels';
 import { Icon } from '@/components/ui/icon';
 import { ItemRow } from '@/components/ui/item-row';
 import { Column, Divider, Row } from '@/components/ui/layout';

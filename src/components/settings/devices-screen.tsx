@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listDevices } from '@/api/generated';
+import { formatDayTime } from '@/components/ui/date-labels';
 import { ItemRow } from '@/components/ui/item-row';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
@@ -15,7 +16,6 @@ import { useDeviceState, useIsOnline, useRuntime, useSessionState } from '@/hook
 import { useShop } from '@/hooks/use-shop';
 
 import { DeviceSheet } from './device-sheet';
-import { formatDayTime } from './format-day-time';
 import { OfflineNotice } from './offline-notice';
 
 const KIND_ICONS: Record<Device['kind'], IconName> = {

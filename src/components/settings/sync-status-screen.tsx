@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { formatDayTime } from '@/components/ui/date-labels';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ItemRow } from '@/components/ui/item-row';
 import { Page } from '@/components/ui/page';
@@ -15,7 +16,6 @@ import { useShop } from '@/hooks/use-shop';
 import { runFullSync } from '@/runtime/manual-sync';
 
 import { describePayload } from './describe-payload';
-import { formatDayTime } from './format-day-time';
 import { RejectedActionSheet } from './rejected-action-sheet';
 import { StatusCard } from './status-card';
 import { UnsyncedActionRow } from './unsynced-action-row';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TillStatus } from '@/api/generated';
 import { Button } from '@/components/ui/button';
+import { formatDayTime } from '@/components/ui/date-labels';
 import { DetailLine } from '@/components/ui/detail-line';
 import { Column, Divider } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
@@ -14,7 +15,6 @@ import { useShop } from '@/hooks/use-shop';
 import { useTillStatus } from '@/hooks/use-till-status';
 import { unpairTill } from '@/runtime/administration';
 
-import { formatDayTime } from './format-day-time';
 import { StatusCard } from './status-card';
 import { PairingButton, PairingSteps } from './till-pairing';
 import { getTillState, TILL_APPEARANCES } from './till-state';

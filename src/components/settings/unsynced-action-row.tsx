@@ -1,12 +1,12 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { formatDayTime } from '@/components/ui/date-labels';
 import { ItemRow } from '@/components/ui/item-row';
 import type { UnsyncedAction } from '@/db/repositories/unsynced-actions';
 import { useMemberName, useShop } from '@/hooks/use-shop';
 
 import { describePayload } from './describe-payload';
-import { formatDayTime } from './format-day-time';
 
 export function UnsyncedActionRow({ action: { payload, actorId } }: { action: UnsyncedAction }): ReactNode {
   const { terms, today } = useShop();

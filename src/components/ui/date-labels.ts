@@ -5,8 +5,10 @@ import {
   countDaysBetween,
   type DateRange,
   formatDate,
+  formatTime,
   getPeriodRange,
   type LocalDate,
+  toLocalDate,
 } from '@/domain/dates';
 import { i18n } from '@/locales';
 
@@ -25,6 +27,11 @@ export function formatDayLabel(date: LocalDate, today: LocalDate): string {
   if (dayOffset === -1) return i18n.t('dates.yesterday');
   if (dayOffset === 1) return i18n.t('dates.tomorrow');
   return `${formatDate(date, 'ddd')}, ${formatShortDate(date, today)}`;
+}
+
+/** Formats as "Today, 2:05 pm" or "Sat, 2 Jan, 2:05 pm". */
+export function formatDayTime(timestamp: number, today: LocalDate): string {
+  return `${formatDayLabel(toLocalDate(timestamp), today)}, ${formatTime(timestamp)}`;
 }
 
 export function listRangePresets(today: LocalDate): Option<DateRange>[] {

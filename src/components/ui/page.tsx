@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +27,7 @@ function PageHeader({ title, caption, actions = [], onBack }: PageHeaderProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const isTabRoot = use(IsTabRootContext);
-  useBackButton(onBack);
+  useBackButton(useIsFocused() ? onBack : undefined);
   return (
     <ContentColumn>
       <Row style={[styles.header, !isTabRoot && styles.headerWithBack]}>

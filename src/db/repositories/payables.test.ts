@@ -1,4 +1,6 @@
+import { toTimestamp } from '@/domain/dates';
 import { OverpaymentError } from '@/domain/entry-correction';
+import { deriveSettlementId } from '@/domain/payables';
 import { PermissionError } from '@/domain/permissions';
 import { buildPayable } from '@dev/factories';
 import { createTestDevice, type TestDevice } from '@dev/testing/test-device';
@@ -67,6 +69,12 @@ describe('a payable that the owner added', () => {
     secondDevice.seed('payable', [payable]);
 
     expect(payInCash(600_00).id).toBe(payInCash(600_00, secondDevice).id);
+  });
+
+  test('is not settled by a derived id once retention may have deleted that id', () => {
+    device.seed('payable', [{ ...payable, createdAt: toTimestamp('2025-01-08') }]);
+
+    expect(payInCash(600_00).id).not.toBe(deriveSettlementId(payableId, 0));
   });
 
   test('counts payments that retention has carried forward', () => {
@@ -160,11 +168,20 @@ describe('the payable of an expense on credit', () => {
     expect(getFigures().expenses).toBe(0);
   });
 
-  test('shrinks the expense to the paid part when it is cancelled', () => {
+  test('leaves only the paid part in expenses when it is cancelled', () => {
     payInCash(250_00);
     device.owner.write(cancelPayable, payableId, 'Goods returned');
 
     expect(getFigures()).toMatchObject({ expenses: 250_00, cashOnHand: 750_00 });
+  });
+
+  test('leaves no expense when it is cancelled and its payment is then voided', () => {
+    const payment = payInCash(250_00);
+    device.owner.write(cancelPayable, payableId, 'Goods returned');
+
+    device.owner.write(voidTransaction, payment.id, 'Refunded');
+
+    expect(getFigures()).toMatchObject({ expenses: 0, cashOnHand: 1_000_00 });
   });
 
   test('prevents the expense from changing to another method', () => {

@@ -1,3 +1,7 @@
+import { omit } from 'es-toolkit';
+
+import { addToDate, toLocalDate } from '@/domain/dates';
+import { RETENTION_MONTH_COUNT } from '@/domain/limits';
 import { assertValidAmount } from '@/domain/money';
 import { deriveSettlementId, isPayableOpen, type PayableSummary } from '@/domain/payables';
 import { assertOwner } from '@/domain/permissions';
@@ -73,21 +77,24 @@ export function editPayable(context: WriteContext, id: string, fields: PayableFi
   return saveRecord(context, 'payable', { ...getRecord(context.database, 'payable', id), ...fields });
 }
 
-/** What is no longer owed is no longer a cost, so an expense on credit shrinks to the part that was paid. */
+/** What is no longer owed is no longer a cost: an expense on credit is voided, and its payments stay as expenses. */
 export function cancelPayable(context: WriteContext, id: string, reason: string): void {
   assertNotBlank('reason', reason);
-  const { remainingAmount, ...payable } = getOpenPayable(context, id);
+  const payable = omit(getOpenPayable(context, id), ['remainingAmount']);
   saveRecord(context, 'payable', { ...payable, cancelled: true, cancelReason: reason });
   addAuditEntry(context, 'payable.cancelled', id, { reason });
 
   const expense = findExpense(context, payable);
-  if (!expense) return;
-  const paidAmount = payable.amount - remainingAmount;
-  if (paidAmount === 0) voidTransaction(context, expense.id, reason);
-  else editTransaction(context, expense.id, { amount: paidAmount });
+  if (expense) voidTransaction(context, expense.id, reason);
 }
 
-function findNextSettlementId({ database }: WriteContext, payableId: string): string {
+function findNextSettlementId(
+  { database, now, createId }: WriteContext,
+  { id: payableId, createdAt }: Payable,
+): string {
+  // Retention may have deleted a voided settlement, whose id the server would refuse.
+  if (toLocalDate(createdAt) <= addToDate(toLocalDate(now), -RETENTION_MONTH_COUNT, 'month'))
+    return createId();
   let reopenCount = 0;
   while (findRecord(database, 'transaction', deriveSettlementId(payableId, reopenCount))) reopenCount += 1;
   return deriveSettlementId(payableId, reopenCount);
@@ -98,12 +105,13 @@ export function payPayable(
   context: WriteContext,
   { payableId, amount, method, category }: PayablePayment,
 ): Transaction {
-  const { remainingAmount, expenseTransactionId, supplierName } = getOpenPayable(context, payableId);
+  const payable = getOpenPayable(context, payableId);
+  const { remainingAmount, expenseTransactionId, supplierName } = payable;
   if (amount > remainingAmount)
     throw new RangeError(`amount must not exceed the remaining ${remainingAmount}, got ${amount}`);
   const isAlreadyCounted = expenseTransactionId !== null;
   return createTransaction(context, {
-    id: amount === remainingAmount ? findNextSettlementId(context, payableId) : context.createId(),
+    id: amount === remainingAmount ? findNextSettlementId(context, payable) : context.createId(),
     kind: isAlreadyCounted ? 'supplier_payment' : 'expense',
     category: isAlreadyCounted ? '' : category,
     note: supplierName,

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDayTime } from '@/components/settings/format-day-time';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { formatDayTime } from '@/components/ui/date-labels';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ReceiptDetails } from '@/db/repositories/receipt-details';

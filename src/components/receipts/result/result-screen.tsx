@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDayTime } from '@/components/settings/format-day-time';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import type { SheetAction } from '@/components/ui/choice-sheets';
+import { formatDayTime } from '@/components/ui/date-labels';
 import { ItemRow, RowGroup } from '@/components/ui/item-row';
 import { Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
