@@ -146,16 +146,29 @@ describe('the image task', () => {
   });
 });
 
-test("another device's image is downloaded once", async () => {
-  const { files } = context.services;
+describe("another device's image", () => {
   const receipt = buildExtractedReceipt();
-  createResponse = () => ({ status: 200, data: new ArrayBuffer(3) });
 
-  await loadReceiptImage(files, context.client, receipt);
-  const file = await loadReceiptImage(files, context.client, receipt);
+  beforeEach(() => {
+    context.stores.session.setState({ deviceToken: 'device-token' });
+    createResponse = () => ({ status: 200, data: new ArrayBuffer(3) });
+  });
 
-  expect(requestedRoutes).toEqual(['image']);
-  expect(await files.readBytes(file?.uri ?? '')).toHaveLength(3);
+  test('is downloaded once', async () => {
+    await loadReceiptImage(context, context.client, receipt);
+    const file = await loadReceiptImage(context, context.client, receipt);
+
+    expect(requestedRoutes).toEqual(['image']);
+    expect(await context.services.files.readBytes(file?.uri ?? '')).toHaveLength(3);
+  });
+
+  test('is not stored when the device signs out during the download', async () => {
+    const download = loadReceiptImage(context, context.client, receipt);
+    context.stores.session.setState({ deviceToken: null });
+    await download;
+
+    expect(await context.services.files.findImage(receipt.imageId)).toBeNull();
+  });
 });
 
 describe('a pull', () => {

@@ -32,6 +32,7 @@ export interface ExportControls {
 export function useExport(range: DateRange | null): ExportControls {
   const { t } = useTranslation('dataExport');
   const runtime = useRuntime();
+  const { session } = runtime.stores;
   const { apiUrl, files, sharing, reportError } = useServices();
   const getContext = useReadContext();
   const [state, setState] = useState<ExportState | null>(null);
@@ -56,7 +57,7 @@ export function useExport(range: DateRange | null): ExportControls {
       onProgress: (progress) => setState({ target, status: 'running', progress }),
     };
     if (target !== 'archive') return { file: await exportTable(job, target), missingImageCount: 0 };
-    const client = createApiClient(apiUrl, { token: runtime.stores.session.getState().deviceToken, signal });
+    const client = createApiClient(apiUrl, { token: session.getState().deviceToken, signal });
     return exportArchive(job, (receipt) => loadReceiptImage(runtime, client, receipt));
   }
 
