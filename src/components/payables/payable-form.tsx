@@ -9,7 +9,6 @@ import { formatOptionalAmount } from '@/components/forms/optional-amount';
 import { amountRule, createOptionalTextRule, createRequiredTextRule } from '@/components/forms/rules';
 import { goBack } from '@/components/navigation/go-back';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { ChipGroup } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
@@ -84,20 +83,18 @@ export function PayableForm({
   return (
     <Page title={title} footer={<Button size="large" label={t('form.save')} onPress={submitForm} />}>
       {header}
-      <Card gap="lg">
-        <SupplierField control={control} name="supplierName" />
-        <FormAmountField control={control} name="amount" label={t('common:fields.amount')} />
-        <Column gap="xs">
-          <FormDateField control={control} name="dueDate" label={t('fields.dueDate')} />
-          <ChipGroup
-            label={t('form.dueIn')}
-            options={dueDateOptions}
-            value={dueDate.value}
-            onChange={dueDate.onChange}
-          />
-        </Column>
-        <FormTextField control={control} name="note" label={t('common:fields.note')} isOptional />
-      </Card>
+      <SupplierField control={control} name="supplierName" />
+      <FormAmountField control={control} name="amount" label={t('common:fields.amount')} />
+      <Column gap="xs">
+        <FormDateField control={control} name="dueDate" label={t('fields.dueDate')} />
+        <ChipGroup
+          label={t('form.dueIn')}
+          options={dueDateOptions}
+          value={dueDate.value}
+          onChange={dueDate.onChange}
+        />
+      </Column>
+      <FormTextField control={control} name="note" label={t('common:fields.note')} isOptional />
     </Page>
   );
 }

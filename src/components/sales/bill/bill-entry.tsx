@@ -26,7 +26,10 @@ export function BillEntry({ form }: SaleFormProps): ReactNode {
   return (
     <SalePage form={form} billNumber={billNumber} controls={<CheckoutControls form={form} />}>
       <AccountCard form={form} />
-      <Section title={t('items.title', terms)}>
+      <Section
+        title={t('items.title', terms)}
+        action={isEmpty ? undefined : { label: t('items.addMore'), onPress: openCatalog }}
+      >
         {!isEmpty && <LineRows form={form} />}
         <Row gap="sm">
           <Button grow variant="secondary" icon="add" label={t('items.add', terms)} onPress={openCatalog} />
