@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { type IconName, RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
@@ -39,7 +39,7 @@ export function Chip({ label, onPress, icon, isSelected = false, role = 'button'
   );
 }
 
-/** One line of chips that scrolls sideways to the edges of the page. */
+/** One line of chips that scrolls sideways. Gesture Handler's ScrollView also does so inside a sheet on Android. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (

@@ -35,7 +35,7 @@ export function KeypadDisplay({ amount, expression, hint, error }: KeypadDisplay
         variant="label"
         align="center"
         color={error ? 'negative' : 'muted'}
-        numberOfLines={2}
+        numberOfLines={isExpressionShown && !error ? 1 : 2}
         ellipsizeMode="head"
         style={styles.caption}
       >

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
@@ -81,6 +81,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <ContentColumn gap="md" style={[styles.header, !getGroup && styles.headerAboveCard]}>

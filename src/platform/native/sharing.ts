@@ -9,6 +9,9 @@ import type { LocalFile, SharingService } from '../services';
 /** In points. iOS takes its margins from here; Android takes them from the document's `@page` rule. */
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
+/** On iOS, the default strategy fails for a view that is much taller than the screen. */
+const CAPTURE_OPTIONS = { format: 'png', useRenderInContext: true } as const;
+
 /** The recipient sees the file's name, and the rendering libraries choose a random one. */
 async function renameOutput(uri: string, name: string, mimeType: string): Promise<LocalFile> {
   const destination = new File(Paths.cache, name);
@@ -25,6 +28,5 @@ export const sharingService: SharingService = {
   openAppSettings: () => Linking.openSettings(),
   renderPdf: async (html, name) =>
     renameOutput((await printToFileAsync({ html, ...A4_PAGE })).uri, name, 'application/pdf'),
-  captureView: async (view, name) =>
-    renameOutput(await captureRef(view, { format: 'png' }), name, 'image/png'),
+  captureView: async (view, name) => renameOutput(await captureRef(view, CAPTURE_OPTIONS), name, 'image/png'),
 };
