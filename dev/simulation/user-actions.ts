@@ -1,4 +1,4 @@
-/** The random things that members do, each through the repository function that its screen calls. */
+/** Random user actions, each through the repository function that its screen calls. */
 import type { Faker } from '@faker-js/faker';
 
 import type { WriteContext } from '@/db/context';

@@ -49,7 +49,7 @@ export function hasContradiction({ reasons }: Pick<Receipt, 'reasons'>): boolean
   return CONTRADICTIONS.some((reason) => reasons.includes(reason));
 }
 
-/** True when the only thing that the receipt lacks is its entry. */
+/** True when a missing entry is the only blocking reason. */
 export function isAwaitingEntry(receipt: Pick<Receipt, 'reasons'>): boolean {
   return listBlockingReasons(receipt)[0] === 'no_matching_entry';
 }
