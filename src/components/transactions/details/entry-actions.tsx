@@ -28,7 +28,7 @@ export function OwnerActions({ details: { entry, parts } }: { details: EntryDeta
         variant="secondary"
         icon="pencil"
         label={t('common:actions.edit')}
-        onPress={() => router.push(`/transactions/edit?id=${entry.id}`)}
+        onPress={() => router.push(`/transactions/${entry.id}/edit`)}
       />
       {isSheetOpen && (
         <ReasonSheet
