@@ -14,7 +14,7 @@ export function isAmong(column: SQLiteColumn | SQL, values: Value[] | Placeholde
 }
 
 /** Arrays are shorter than objects, and spare SQLite a search by key for each value. */
-function encodeRows<Table extends SQLiteTable>(table: Table, rows: Table['$inferInsert'][]): string {
+function encodeRows(table: SQLiteTable, rows: Record<string, unknown>[]): string {
   const keys = Object.keys(getTableColumns(table));
   return JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
 }
