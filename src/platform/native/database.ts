@@ -3,6 +3,7 @@ import { getRandomBytesAsync } from 'expo-crypto';
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection } from '../services';
+import { createStatementCache } from '../statement-cache';
 import { encodeHex } from './crypto';
 import { secretStore } from './secrets';
 
@@ -34,19 +35,15 @@ function openWithKey(key: string): SQLiteDatabase {
 
 export async function openEncryptedDatabase(): Promise<SqlConnection> {
   let database = openWithKey(await loadKey());
+  const { getStatement, finalizeAll } = createStatementCache(
+    (sql) => database.prepareSync(sql),
+    (statement) => statement.finalizeSync(),
+  );
   return {
-    queryObjects: (sql, parameters) => database.getAllSync(sql, parameters),
-
-    queryArrays: (sql, parameters) => {
-      const statement = database.prepareSync(sql);
-      try {
-        return statement.executeForRawResultSync(parameters).getAllSync();
-      } finally {
-        statement.finalizeSync();
-      }
-    },
-
+    queryObjects: (sql, parameters) => getStatement(sql).executeSync(parameters).getAllSync(),
+    queryArrays: (sql, parameters) => getStatement(sql).executeForRawResultSync(parameters).getAllSync(),
     erase: async () => {
+      finalizeAll();
       database.closeSync();
       deleteDatabaseSync(DATABASE_NAME);
       database = openWithKey(await createKey());
