@@ -18,6 +18,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test that renders a route also compiles every screen.
   testTimeout: 120_000,
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',
