@@ -25,7 +25,7 @@ test(
     await expect(app.getFigure("Today's revenue")).toContainText('Nu 0.00');
     await new SalePage(app).addSale('70');
     await app.openMenuItem('Transactions');
-    await expect(app.getText(/^(Today|Yesterday|Sales Nu .*|Cash · .*m)$/)).toHaveText([
+    await expect(app.getText(/^(Today|Yesterday|Sales Nu\s.*|Cash · .*m)$/)).toHaveText([
       'Today',
       'Sales Nu 70.00',
       'Cash · 12:01 am',
